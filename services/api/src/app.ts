@@ -1,0 +1,42 @@
+import helmet from "@fastify/helmet";
+import Fastify from "fastify";
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+
+import type { App, Dependencies } from "./dependencies.ts";
+import { registerAccountRoutes } from "./modules/accounts/routes.ts";
+import { registerHealthRoutes } from "./modules/health/routes.ts";
+import { registerSubscriptionRoutes } from "./modules/subscriptions/routes.ts";
+import { registerWeatherRoutes } from "./modules/weather/routes.ts";
+import { registerAuthentication } from "./plugins/authentication.ts";
+import { registerErrorHandlers } from "./plugins/errors.ts";
+import { buildLoggerOptions } from "./plugins/logging.ts";
+import { registerOpenApi } from "./plugins/openApi.ts";
+import { registerWriteRateLimit } from "./plugins/rateLimit.ts";
+
+const BODY_LIMIT_BYTES = 32 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export async function buildApp(dependencies: Dependencies): Promise<App> {
+  const { config } = dependencies;
+  const app = Fastify({
+    logger: buildLoggerOptions(config.LOG_LEVEL),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  await app.register(helmet);
+  registerErrorHandlers(app);
+  registerAuthentication(app, dependencies);
+  await registerWriteRateLimit(app, dependencies);
+  await registerOpenApi(app);
+
+  registerHealthRoutes(app, dependencies);
+  registerAccountRoutes(app, dependencies);
+  registerSubscriptionRoutes(app, dependencies);
+  registerWeatherRoutes(app, dependencies);
+
+  return app;
+}

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const noContentSchema = z.undefined();
+
+export const instantSchema = z.iso.datetime();

@@ -1,0 +1,16 @@
+import { readFileSync } from "node:fs";
+
+export interface Airport {
+  code: string;
+  cityId: string;
+  lat: number;
+  lon: number;
+  timeZone: string;
+}
+
+const airports = JSON.parse(readFileSync(new URL("../../data/airports.json", import.meta.url), "utf8")) as Airport[];
+const airportsByCode = new Map(airports.map((airport) => [airport.code, airport]));
+
+export function findAirport(code: string): Airport | undefined {
+  return airportsByCode.get(code);
+}
