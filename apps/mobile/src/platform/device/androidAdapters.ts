@@ -1,0 +1,1 @@
+export { createGoogleIdentityProvider } from "./googleIdentityProvider";
