@@ -1,0 +1,18 @@
+import { createServices } from "../../src/createServices";
+import type { Services } from "../../src/platform/services";
+import type { DevState, DevStore } from "../devStore";
+import { fillBrowserGaps } from "./fillBrowserGaps";
+import { createStandInAdapters } from "../standIns/createStandInAdapters";
+
+const DEV_STATE_KEY = "dev.state";
+
+/** The browser preview uses every stand-in, and keeps the simulated phone's state across reloads. */
+export function createDevServices(devStore: DevStore): Services {
+  fillBrowserGaps();
+  devStore.setState(JSON.parse(localStorage.getItem(DEV_STATE_KEY) ?? "{}") as Partial<DevState>);
+  devStore.subscribe((state) => localStorage.setItem(DEV_STATE_KEY, JSON.stringify(state)));
+  // The end-to-end tests and the browser console control the stand-ins through this global.
+  Object.assign(window, { devStore });
+
+  return createServices(createStandInAdapters(devStore));
+}

@@ -1,0 +1,16 @@
+import Constants from "expo-constants";
+
+import { createServices } from "../../src/createServices";
+import { createDeviceAdapters } from "../../src/platform/device/createDeviceAdapters";
+import type { Services } from "../../src/platform/services";
+import type { DevStore } from "../devStore";
+import { createStandInAdapters } from "../standIns/createStandInAdapters";
+
+/** A development build keeps the phone's own adapters, and finds the API on the computer that serves the bundle. */
+export function createDevServices(devStore: DevStore): Services {
+  devStore.setState({ apiUrl: `http://${Constants.expoConfig?.hostUri?.split(":")[0]}:3000` });
+  const { config, fetch, identityProvider, createBilling } = createStandInAdapters(devStore);
+  const deviceAdapters = createDeviceAdapters({ ...config, googleWebClientId: "" });
+
+  return createServices({ ...deviceAdapters, fetch, identityProvider, createBilling });
+}

@@ -1,0 +1,66 @@
+import { focusManager } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+import { useStore } from "zustand";
+
+import { Card, CardHeader, spacing, StatusLine } from "../../src/design-system";
+import type { Services } from "../../src/platform/services";
+import { BILLING_MODES, CALENDAR_MODES, NETWORK_MODES, TEST_LOGINS, type DevState, type DevStore } from "../devStore";
+import { buildSampleSchedule, SCHEDULE_NAMES } from "../sampleSchedules";
+import { OptionGroup } from "./OptionGroup";
+import { PastedEventsField } from "./PastedEventsField";
+
+const PERMISSION_STATUSES = ["undetermined", "granted", "denied"] as const;
+
+const SETTINGS = [
+  { key: "networkMode", label: "Network", options: NETWORK_MODES },
+  { key: "billingMode", label: "Billing", options: BILLING_MODES },
+  { key: "testLogin", label: "Test login", options: TEST_LOGINS },
+  { key: "promptResponse", label: "Answer to prompts", options: ["granted", "denied"] },
+  { key: "calendarPermission", label: "Calendar permission", options: PERMISSION_STATUSES },
+  { key: "calendarMode", label: "Calendar", options: CALENDAR_MODES },
+  { key: "isSecureStorageFailing", label: "Secure storage fails", options: [false, true] },
+] as const;
+
+export function DevPanel({ services, devStore }: { services: Services; devStore: DevStore }): ReactElement {
+  const state = useStore(devStore);
+
+  /** Applies `changes`, then does what returning to the app does. */
+  function updateState(changes: Partial<DevState>): void {
+    devStore.setState({ ...changes, openedSystemScreen: null });
+    focusManager.onFocus();
+    void services.syncSchedule();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={{ gap: spacing.sm, padding: spacing.sm }}>
+      {state.openedSystemScreen && (
+        <StatusLine
+          icon="open-outline"
+          text={`The app opened ${state.openedSystemScreen}. Change the permission below.`}
+        />
+      )}
+      <Card>
+        <CardHeader title="Schedule" />
+        <OptionGroup
+          label="Sample schedule"
+          options={SCHEDULE_NAMES}
+          onSelect={(name) => updateState({ calendarEvents: buildSampleSchedule(name, Date.now()) })}
+        />
+        <PastedEventsField onPaste={(calendarEvents) => updateState({ calendarEvents })} />
+      </Card>
+      <Card>
+        <CardHeader title="Stand-ins" />
+        {SETTINGS.map(({ key, label, options }) => (
+          <OptionGroup<string | boolean>
+            key={key}
+            label={label}
+            options={options}
+            value={state[key]}
+            onSelect={(option) => updateState({ [key]: option })}
+          />
+        ))}
+      </Card>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "./src/App";
+import { createServices } from "./src/createServices";
+import { readBuildConfig } from "./src/platform/device/buildConfig";
+import { createDeviceAdapters } from "./src/platform/device/createDeviceAdapters";
+
+const services = createServices(createDeviceAdapters(readBuildConfig()));
+
+registerRootComponent(() => createElement(App, { services }));

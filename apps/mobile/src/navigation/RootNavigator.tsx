@@ -1,0 +1,80 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { IconButton, typography } from "../design-system";
+import type { RootParams } from "./routeParams";
+import { TabNavigator } from "./TabNavigator";
+import { PrivacyScreen } from "../features/account/PrivacyScreen";
+import { useSession } from "../features/account/sessionStore";
+import { SignInScreen } from "../features/account/SignInScreen";
+import { CalendarSetupScreen } from "../features/onboarding/CalendarSetupScreen";
+import { WelcomeScreen } from "../features/onboarding/WelcomeScreen";
+import { useProfile } from "../features/profile/profileStore";
+import { CalendarScreen } from "../features/settings/CalendarScreen";
+import { useIsEntitled } from "../features/subscription/entitlementStore";
+import { PaywallScreen } from "../features/subscription/PaywallScreen";
+import { LayoverScreen } from "../features/trips/LayoverScreen";
+import { TripPackingScreen } from "../features/trips/TripPackingScreen";
+import { TripScreen } from "../features/trips/TripScreen";
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const NO_HEADER: NativeStackNavigationOptions = { headerShown: false };
+const TRANSPARENT_HEADER: NativeStackNavigationOptions = {
+  headerTransparent: true,
+  headerTitle: () => null,
+  title: "",
+};
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useSession((session) => session.sessionToken !== null);
+  const hasCrewId = useProfile((profile) => profile.crewId !== null);
+  const isOnboarded = useProfile((profile) => profile.isOnboarded);
+  const isEntitled = useIsEntitled();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ navigation }) => ({
+        animation: isMotionReduced ? "none" : "default",
+        headerShadowVisible: false,
+        headerTitleAlign: "center",
+        headerTitleStyle: {
+          fontFamily: typography.title.fontFamily,
+          fontSize: typography.title.fontSize,
+          fontWeight: "normal",
+        },
+        headerLeft: () => <IconButton label="Back" icon="chevron-back" variant="raised" onPress={navigation.goBack} />,
+      })}
+    >
+      {!isSignedIn && !hasCrewId && <Stack.Screen name="Welcome" component={WelcomeScreen} options={NO_HEADER} />}
+      {!isSignedIn && (
+        <Stack.Screen name="SignIn" component={SignInScreen} options={hasCrewId ? NO_HEADER : TRANSPARENT_HEADER} />
+      )}
+      {isSignedIn && !isOnboarded && !isEntitled && (
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={NO_HEADER} />
+      )}
+      {isSignedIn && !isOnboarded && isEntitled && (
+        <Stack.Screen name="CalendarSetup" component={CalendarSetupScreen} options={NO_HEADER} />
+      )}
+      {isSignedIn && isOnboarded && <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />}
+
+      {isSignedIn && isOnboarded && isEntitled && (
+        <Stack.Group>
+          <Stack.Screen name="Trip" component={TripScreen} options={TRANSPARENT_HEADER} />
+          <Stack.Screen name="TripPacking" component={TripPackingScreen} options={{ title: "Packing" }} />
+          <Stack.Screen name="Layover" component={LayoverScreen} options={TRANSPARENT_HEADER} />
+          <Stack.Screen name="Calendar" component={CalendarScreen} />
+        </Stack.Group>
+      )}
+
+      <Stack.Screen
+        navigationKey={`${isSignedIn} ${isEntitled}`}
+        name="Privacy"
+        component={PrivacyScreen}
+        options={{ title: "What leaves your phone" }}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+
+import { HasTabBarContext } from "../design-system";
+import type { TabParams } from "./routeParams";
+import { TabBar } from "./TabBar";
+import { useIsEntitled } from "../features/subscription/entitlementStore";
+import { PaywallScreen } from "../features/subscription/PaywallScreen";
+import { TripsScreen } from "../features/trips/TripsScreen";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const isEntitled = useIsEntitled();
+
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <HasTabBarContext value>{isEntitled ? children : <PaywallScreen />}</HasTabBarContext>
+      )}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Trips" component={TripsScreen} />
+    </Tab.Navigator>
+  );
+}
