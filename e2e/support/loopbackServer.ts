@@ -1,0 +1,8 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+export async function startLoopbackServer(handleRequest) {
+  const server = createServer(handleRequest).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  return { url: `http://127.0.0.1:${server.address().port}`, close: () => server.close().closeAllConnections() };
+}
