@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fas
 
 import type { App, Dependencies } from "./dependencies.ts";
 import { registerAccountRoutes } from "./modules/accounts/routes.ts";
+import { registerDelayRoutes } from "./modules/delays/routes.ts";
 import { registerHealthRoutes } from "./modules/health/routes.ts";
 import { registerSubscriptionRoutes } from "./modules/subscriptions/routes.ts";
 import { registerWeatherRoutes } from "./modules/weather/routes.ts";
@@ -37,6 +38,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerAccountRoutes(app, dependencies);
   registerSubscriptionRoutes(app, dependencies);
   registerWeatherRoutes(app, dependencies);
+  registerDelayRoutes(app, dependencies);
 
   return app;
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ""));
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/$/, ""));
 
 /** The variables that `buildApp` reads. */
 export const appConfigSchema = z.object({
@@ -22,7 +23,9 @@ export const productionConfigSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   IOS_BUNDLE_ID: z.string().min(1),
   GOOGLE_WEB_CLIENT_ID: z.string().min(1),
-  WEATHER_SOURCE_URL: httpUrlSchema,
+  WEATHER_SOURCE_URL: baseUrlSchema,
+  DELAY_FEED_URL: httpUrlSchema,
+  PUSH_GATEWAY_URL: baseUrlSchema,
 });
 
 export type AppConfig = z.infer<typeof appConfigSchema>;

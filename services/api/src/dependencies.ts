@@ -6,6 +6,8 @@ import type { Pool } from "pg";
 import type { Clock } from "./clock.ts";
 import type { AppConfig } from "./config.ts";
 import type { IdentityVerifier } from "./modules/accounts/identityVerifier.ts";
+import type { DelayFeed } from "./modules/delays/delayFeed.ts";
+import type { Push } from "./modules/delays/push.ts";
 import type { WeatherSource } from "./modules/weather/weatherSource.ts";
 
 export interface Dependencies {
@@ -14,6 +16,8 @@ export interface Dependencies {
   pool: Pool;
   identityVerifier: IdentityVerifier;
   weatherSource: WeatherSource;
+  delayFeed: DelayFeed;
+  push: Push;
 }
 
 export type App = FastifyInstance<

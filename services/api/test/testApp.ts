@@ -7,10 +7,9 @@ import { signIdentityToken } from "../dev/testIssuer.ts";
 import { buildApp } from "../src/app.ts";
 import { createPool } from "../src/db/pool.ts";
 
+export { DAY_MS, HOUR_MS, MINUTE_MS } from "../src/durations.ts";
+
 export const START_TIME = "2027-02-09T12:00:00.000Z";
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 // Importing this module gives a test file its own database, emptied before each test.
 const databaseName = `nightstop_test_${randomUUID()}`;

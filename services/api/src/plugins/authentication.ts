@@ -1,9 +1,14 @@
+import type { FastifyRequest } from "fastify";
+
 import type { App, Dependencies } from "../dependencies.ts";
-import { authenticateSession, type Session } from "../modules/accounts/sessions.ts";
+import { authenticateSession, hashSessionToken, type Session } from "../modules/accounts/sessions.ts";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    /** Omits the session lookup that precedes every other route. `request.session` is then unset. */
+    /**
+     * Omits the session lookup that precedes every other route, and leaves `request.session` unset.
+     * The route must be public, or authenticate through a query made by `defineSessionQuery`.
+     */
     skipSessionLookup?: boolean;
   }
 
@@ -12,8 +17,12 @@ declare module "fastify" {
   }
 }
 
-export function parseBearerToken(authorizationHeader: string | undefined): string {
+function parseBearerToken(authorizationHeader: string | undefined): string {
   return /^Bearer (?<token>\S+)$/i.exec(authorizationHeader ?? "")?.groups?.token ?? "";
+}
+
+export function getTokenHash(request: FastifyRequest): Buffer {
+  return hashSessionToken(parseBearerToken(request.headers.authorization));
 }
 
 export function registerAuthentication(app: App, { pool }: Dependencies): void {
