@@ -1,15 +1,22 @@
 import helmet from "@fastify/helmet";
 import Fastify from "fastify";
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { serializerCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 
 import type { App, Dependencies } from "./dependencies.ts";
 import { registerAccountRoutes } from "./modules/accounts/routes.ts";
+import { registerChatServer } from "./modules/chat/chatServer.ts";
+import { registerChatRoutes } from "./modules/chat/routes.ts";
 import { registerDelayRoutes } from "./modules/delays/routes.ts";
 import { registerHealthRoutes } from "./modules/health/routes.ts";
+import { registerHotelRoutes } from "./modules/hotels/routes.ts";
+import { registerPickRoutes } from "./modules/picks/routes.ts";
+import { registerReportRoutes } from "./modules/reports/routes.ts";
+import { registerRewardRoutes } from "./modules/rewards/routes.ts";
 import { registerSubscriptionRoutes } from "./modules/subscriptions/routes.ts";
+import { registerVanRoutes } from "./modules/vans/routes.ts";
 import { registerWeatherRoutes } from "./modules/weather/routes.ts";
 import { registerAuthentication } from "./plugins/authentication.ts";
-import { registerErrorHandlers } from "./plugins/errors.ts";
+import { compileValidator, registerErrorHandlers, sendError } from "./plugins/errors.ts";
 import { buildLoggerOptions } from "./plugins/logging.ts";
 import { registerOpenApi } from "./plugins/openApi.ts";
 import { registerWriteRateLimit } from "./plugins/rateLimit.ts";
@@ -24,9 +31,12 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: sendError,
+    // Fastify's own 503 is not an ErrorBody, so a request that arrives during shutdown is served instead.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   await app.register(helmet);
   registerErrorHandlers(app);
@@ -39,6 +49,13 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerSubscriptionRoutes(app, dependencies);
   registerWeatherRoutes(app, dependencies);
   registerDelayRoutes(app, dependencies);
+  registerPickRoutes(app, dependencies);
+  registerHotelRoutes(app, dependencies);
+  registerVanRoutes(app, dependencies);
+  registerReportRoutes(app, dependencies);
+  registerRewardRoutes(app, dependencies);
+  registerChatRoutes(app, dependencies);
+  registerChatServer(app, dependencies);
 
   return app;
 }

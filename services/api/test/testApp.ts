@@ -60,5 +60,9 @@ export async function createTestApp({ environment = {}, clock = createTestClock(
     return { subject, crewId, sessionToken, headers, sendRequest };
   }
 
-  return { app, clock, dependencies, postSession, createTestAccount };
+  function createTestAccounts(count, options) {
+    return Promise.all(Array.from({ length: count }, () => createTestAccount(options)));
+  }
+
+  return { app, clock, dependencies, postSession, createTestAccount, createTestAccounts };
 }

@@ -1,8 +1,7 @@
-import type { FastifyError } from "fastify";
-import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest, FastifySchemaCompiler } from "fastify";
 import { z } from "zod";
 
-import { isConnectionError } from "../db/isConnectionError.ts";
+import { isDeletedAccountError, isTransientError } from "../db/databaseErrors.ts";
 import type { App } from "../dependencies.ts";
 
 const STATUS_CODES = {
@@ -40,29 +39,49 @@ export class ApiError extends Error {
   }
 }
 
-export function buildErrorBody(error: FastifyError | ApiError): ErrorBody {
+/** Names the first invalid or unknown field, or `rootName` if the whole value is invalid. */
+function createValidationError({ issues: [issue] }: z.ZodError, rootName: string): ApiError {
+  const unknownKeys = issue?.code === "unrecognized_keys" ? issue.keys.slice(0, 1) : [];
+  const field = [...(issue?.path ?? []), ...unknownKeys].join(".") || rootName;
+  return new ApiError("invalid_request", `${field}: ${issue?.message}`, field);
+}
+
+/** Validates the payload of a socket event. Throws the same error as a route does for its body. */
+export function parsePayload<Payload>(schema: z.ZodType<Payload>, payload: unknown): Payload {
+  const result = schema.safeParse(payload);
+  if (!result.success) throw createValidationError(result.error, "payload");
+  return result.data;
+}
+
+export const compileValidator: FastifySchemaCompiler<z.ZodType> =
+  ({ schema, httpPart = "request" }) =>
+  (value) => {
+    const result = schema.safeParse(value);
+    return result.success ? { value: result.data } : { error: createValidationError(result.error, httpPart) };
+  };
+
+function buildErrorBody(error: Error & { statusCode?: number }): ErrorBody {
   if (error instanceof ApiError) return { code: error.code, message: error.message, field: error.field };
-
-  const [issue] = hasZodFastifySchemaValidationErrors(error) ? error.validation : [];
-  if (issue) {
-    const unknownKeys = (issue.params.keys ?? []) as string[];
-    const path = [...issue.instancePath.split("/").filter(Boolean), ...unknownKeys.slice(0, 1)];
-    const field = path.join(".") || error.validationContext;
-    return { code: "invalid_request", message: `${field}: ${issue.message}`, field };
-  }
-
   if (error.statusCode && error.statusCode < 500) return { code: "invalid_request", message: error.message };
-  if (isConnectionError(error)) return { code: "service_unavailable", message: "The database is unavailable" };
+  if (isDeletedAccountError(error)) return { code: "session_invalid", message: "The account has been deleted" };
+  if (isTransientError(error)) return { code: "service_unavailable", message: "The database is unavailable" };
   return { code: "internal_error", message: "Internal server error" };
 }
 
+/** Returns the body to send for `error`, and logs the error if the server is at fault. */
+export function handleError(error: Error, log: FastifyBaseLogger): ErrorBody {
+  const body = buildErrorBody(error);
+  if (STATUS_CODES[body.code] >= 500) log.error({ err: error }, "Request failed");
+  return body;
+}
+
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const body = handleError(error, request.log);
+  reply.code(STATUS_CODES[body.code]).send(body);
+}
+
 export function registerErrorHandlers(app: App): void {
-  app.setErrorHandler<FastifyError | ApiError>((error, request, reply) => {
-    const body = buildErrorBody(error);
-    const statusCode = STATUS_CODES[body.code];
-    if (statusCode >= 500) request.log.error({ err: error }, "Request failed");
-    return reply.code(statusCode).send(body);
-  });
+  app.setErrorHandler(sendError);
 
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found", "No route matches the method and path");

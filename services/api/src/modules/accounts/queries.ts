@@ -1,3 +1,5 @@
+import type { PoolClient } from "pg";
+
 import { getSingleRow, type Database } from "../../db/pool.ts";
 
 interface AccountRow {
@@ -32,6 +34,14 @@ export async function upsertAccount(database: Database, subjectHash: Buffer): Pr
     [subjectHash],
   );
   return getSingleRow(result);
+}
+
+/** Locks the account until the transaction ends. Returns false if it is suspended or deleted. */
+export async function lockActiveAccount(client: PoolClient, accountId: string): Promise<boolean> {
+  const { rowCount } = await client.query("SELECT FROM accounts WHERE id = $1 AND NOT suspended FOR NO KEY UPDATE", [
+    accountId,
+  ]);
+  return rowCount === 1;
 }
 
 /** Returns false if `crewId` belongs to another account. */

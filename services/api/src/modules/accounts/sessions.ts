@@ -7,10 +7,13 @@ import { ApiError } from "../../plugins/errors.ts";
 import { claimCrewId, findSession, insertSession, upsertAccount } from "./queries.ts";
 import type { IdentityProviderName } from "./schemas.ts";
 
-export interface Session {
-  tokenHash: Buffer;
+export interface Author {
   accountId: string;
   crewId: string;
+}
+
+export interface Session extends Author {
+  tokenHash: Buffer;
 }
 
 export function hashSessionToken(sessionToken: string): Buffer {
