@@ -14,6 +14,7 @@ import { startServer } from "../src/startServer.ts";
 import { createDevDependencies } from "./createDevDependencies.ts";
 import { ensureDatabase } from "./databases.ts";
 import { registerDevRoutes } from "./routes.ts";
+import { seedDatabase } from "./seed/seedDatabase.ts";
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -22,6 +23,7 @@ const { values: options } = parseArgs({
     host: { type: "string", default: "127.0.0.1" },
     port: { type: "string", default: "3000" },
     database: { type: "string", default: "nightstop_dev" },
+    "no-seed": { type: "boolean", default: false },
   },
 });
 
@@ -30,8 +32,10 @@ const databaseUrl = await ensureDatabase(options.database).catch((error: Error) 
   process.exit(1);
 });
 await runMigrations(databaseUrl);
+const pool = createPool(databaseUrl);
+if (!options["no-seed"]) await seedDatabase(pool, systemClock.now());
 
-const standIns = createDevDependencies(createPool(databaseUrl), systemClock, process.env);
+const standIns = createDevDependencies(pool, systemClock, process.env);
 const dependencies: Dependencies = { ...standIns };
 const { WEATHER_SOURCE_URL, DELAY_FEED_URL, PUSH_GATEWAY_URL, IOS_BUNDLE_ID = "nightstop-dev" } = process.env;
 if (WEATHER_SOURCE_URL) dependencies.weatherSource = createHttpWeatherSource(WEATHER_SOURCE_URL);
