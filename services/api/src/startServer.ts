@@ -16,6 +16,8 @@ export function startServer(
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
     if (err) app.log.error({ err }, "Uncaught error; shutting down");
+    // Closing skips connections that are mid-request, and would then wait out their keep-alive time.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), stopJobs()]);
     await dependencies.pool.end();
   });

@@ -12,7 +12,7 @@ export { DAY_MS, HOUR_MS, MINUTE_MS } from "../src/durations.ts";
 export const START_TIME = "2027-02-09T12:00:00.000Z";
 
 // Importing this module gives a test file its own database, emptied before each test.
-const databaseName = `nightstop_test_${randomUUID()}`;
+export const databaseName = `nightstop_test_${randomUUID()}`;
 export const databaseUrl = await ensureDatabase(databaseName, inject("templateName"));
 export const pool = createPool(databaseUrl);
 

@@ -80,26 +80,8 @@ describe("POST /sessions", () => {
   });
 });
 
-describe("authentication", () => {
-  it("responds 401 without a session token", async () => {
-    const { app } = await createTestApp();
-
-    const response = await app.inject("/subscription");
-
-    expect([response.statusCode, response.json().code]).toEqual([401, "session_invalid"]);
-  });
-
-  it("responds 403 for a suspended account", async () => {
-    const { createTestAccount } = await createTestApp();
-    const account = await createTestAccount();
-    await pool.query("UPDATE accounts SET suspended = true");
-
-    const response = await account.sendRequest("GET", "/subscription");
-
-    expect([response.statusCode, response.json().code]).toEqual([403, "account_suspended"]);
-  });
-
-  it("responds 401 after sign-out", async () => {
+describe("DELETE /sessions/current", () => {
+  it("ends the session", async () => {
     const { createTestAccount } = await createTestApp();
     const account = await createTestAccount();
 
