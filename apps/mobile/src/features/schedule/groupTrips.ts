@@ -6,7 +6,7 @@ import { getDurationMs, HOUR_MS } from "../../time/instant";
 /** A gap this long ends a duty period and, away from home, is a layover. */
 export const MIN_REST_MS = 8 * HOUR_MS;
 export const MAX_HOME_GAP_MS = 36 * HOUR_MS;
-const MAX_LAYOVER_MS = 96 * HOUR_MS;
+export const MAX_LAYOVER_MS = 96 * HOUR_MS;
 const MAX_CONNECTION_DISTANCE_KM = 100;
 
 /** Another airport of a home airport's city counts too. */
@@ -15,11 +15,13 @@ export function isHomeAirport(code: string, homeAirports: string[]): boolean {
   return homeAirports.some((homeCode) => findAirport(homeCode)?.cityId === cityId);
 }
 
+/** Airports within 100 km of each other count as one: in to LGA, out of EWR. */
+export function isSameOrNearbyAirport(code: string, otherCode: string): boolean {
+  return code === otherCode || getDistanceKm(getAirport(code), getAirport(otherCode)) <= MAX_CONNECTION_DISTANCE_KM;
+}
+
 function isSameTrip(previous: ParsedLeg, next: ParsedLeg, homeAirports: string[]): boolean {
-  const isConnected =
-    previous.to === next.from ||
-    getDistanceKm(getAirport(previous.to), getAirport(next.from)) <= MAX_CONNECTION_DISTANCE_KM;
-  if (!isConnected) return false;
+  if (!isSameOrNearbyAirport(previous.to, next.from)) return false;
 
   const gapMs = getDurationMs(previous.arriveAt, next.departAt);
   if (gapMs < MIN_REST_MS) return true;
