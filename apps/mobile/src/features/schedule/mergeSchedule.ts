@@ -1,12 +1,14 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import type { DateTime } from "luxon";
 
-import { getLastLeg } from "./duties";
 import { groupTrips } from "./groupTrips";
-import type { Layover, Leg, ParsedLayover, ParsedLeg, ParsedTrip, Schedule } from "./types";
+import { appendToIndex, matchByOverlap, type KeyedInterval } from "./merging/matchByOverlap";
+import { matchLegs } from "./merging/matchLegs";
+import { restoreFlownLegs } from "./merging/restoreFlownLegs";
+import type { Layover, Leg, ParsedLayover, ParsedTrip, Schedule, Trip } from "./types";
 import { getAirport } from "../../geo/airports";
-import { DAY_MS, getDurationMs, HOUR_MS, isBefore, toIsoString } from "../../time/instant";
+import { DAY_MS, getDurationMs, toIsoString, toMillis } from "../../time/instant";
 
-const MAX_RETIME_MS = 12 * HOUR_MS;
 const REMOVED_RETENTION_MS = 14 * DAY_MS;
 
 interface MergeOptions {
@@ -15,72 +17,107 @@ interface MergeOptions {
   createId: () => string;
 }
 
-interface Removed<Item> {
+/** An item whose ID can be reused, with the `removedAt` that it is stored with if nothing matches it. */
+interface Known<Item> {
   item: Item;
   removedAt: string;
 }
 
-function isSameLeg(known: Leg, leg: ParsedLeg): boolean {
-  if (known.from !== leg.from) return false;
-  if (known.eventId === leg.eventId && known.to === leg.to) return true;
-  return known.flight === leg.flight && Math.abs(getDurationMs(known.departAt, leg.departAt)) <= MAX_RETIME_MS;
+/** Returns the current items, followed by those removed in the last 14 days, latest first. */
+function listKnown<Item>(currentItems: Item[], removedItems: Known<Item>[], nowMs: number): Known<Item>[] {
+  const removedAt = toIsoString(nowMs);
+  return [
+    ...currentItems.map((item) => ({ item, removedAt })),
+    ...removedItems.filter((removed) => getDurationMs(removed.removedAt, nowMs) <= REMOVED_RETENTION_MS),
+  ];
 }
 
-function isSameLayover(known: Layover, layover: ParsedLayover): boolean {
-  const isSameCity = getAirport(known.airport).cityId === getAirport(layover.airport).cityId;
-  return isSameCity && isBefore(known.startAt, layover.endAt) && isBefore(layover.startAt, known.endAt);
+/** A trip that was joined to another shares its legs with it. The latest version of each leg is returned. */
+function listKnownLegs(knownTrips: Known<Trip>[]): Leg[] {
+  const legsById = new Map<string, Leg>();
+  for (const leg of knownTrips.flatMap(({ item }) => item.legs)) {
+    if (!legsById.has(leg.id)) legsById.set(leg.id, leg);
+  }
+  return [...legsById.values()];
 }
 
-/** Removes the first match from `candidates` and returns its ID. */
-function claimId<Item extends { id: string }>(
-  candidates: Item[],
-  isMatch: (item: Item) => boolean,
-): string | undefined {
-  const index = candidates.findIndex(isMatch);
-  return index < 0 ? undefined : candidates.splice(index, 1)[0]?.id;
+/** `endAt` is excluded, so that layovers which only touch do not match. */
+function getLayoverInterval({ airport, startAt, endAt }: ParsedLayover): KeyedInterval {
+  return { key: getAirport(airport).cityId, startMs: toMillis(startAt), endMs: toMillis(endAt) - 1 };
 }
 
-function listRemoved<Item>(unclaimedItems: Item[], previous: Removed<Item>[], now: DateTime<true>): Removed<Item>[] {
-  return unclaimedItems
-    .map((item) => previous.find((removed) => removed.item === item) ?? { item, removedAt: toIsoString(now) })
-    .filter(({ removedAt }) => getDurationMs(removedAt, now) <= REMOVED_RETENTION_MS);
+function assignTripAndLayoverIds(
+  trips: ParsedTrip<Leg>[],
+  knownTrips: Known<Trip>[],
+  knownLayovers: Known<Layover>[],
+  createId: () => string,
+): Trip[] {
+  const layoverIds = matchByOverlap(
+    knownLayovers.map(({ item }) => item),
+    trips.flatMap((trip) => trip.layovers),
+    getLayoverInterval,
+  );
+  // `knownTrips` lists current trips before removed ones, so the lowest index is the best match.
+  const knownTripsByLegId = new Map<string, { id: string; index: number }[]>();
+  knownTrips.forEach(({ item }, index) => {
+    for (const leg of item.legs) appendToIndex(knownTripsByLegId, leg.id, { id: item.id, index });
+  });
+
+  const claimedTripIds = new Set<string>();
+  return trips.map(({ legs, layovers }) => {
+    const candidates = legs.flatMap((leg) => knownTripsByLegId.get(leg.id) ?? []).sort((a, b) => a.index - b.index);
+    const id = candidates.find((candidate) => !claimedTripIds.has(candidate.id))?.id ?? createId();
+    claimedTripIds.add(id);
+    return {
+      id,
+      legs,
+      layovers: layovers.map((layover) => ({ ...layover, id: layoverIds.get(layover) ?? createId() })),
+    };
+  });
 }
 
-/** Gives `parsedTrips` the IDs that they had in `previous`. Returns `previous` itself if nothing changed. */
+function collectIds(items: { id: string }[]): Set<string> {
+  return new Set(items.map(({ id }) => id));
+}
+
+/** A trip that lost only some of its legs is listed with just those legs, so that they too can regain their IDs. */
+function listRemovedTrips(knownTrips: Known<Trip>[], trips: Trip[]): Known<Trip>[] {
+  const tripIds = collectIds(trips);
+  const legIds = collectIds(trips.flatMap((trip) => trip.legs));
+
+  return knownTrips.flatMap(({ item, removedAt }): Known<Trip>[] => {
+    if (!tripIds.has(item.id)) return [{ item, removedAt }];
+    const [firstLeg, ...laterLegs] = item.legs.filter(({ id }) => !legIds.has(id));
+    return firstLeg ? [{ item: { id: item.id, legs: [firstLeg, ...laterLegs], layovers: [] }, removedAt }] : [];
+  });
+}
+
+/**
+ * Gives `parsedTrips`, which must be sorted by departure, the IDs that they had in `previous`. Returns `previous`
+ * itself if nothing changed.
+ */
 export function mergeSchedule(
   previous: Schedule,
   parsedTrips: ParsedTrip[],
   { homeAirports, now, createId }: MergeOptions,
 ): Schedule {
-  const knownTrips = [...previous.trips, ...previous.removedTrips.map(({ item }) => item)];
-  const knownLayovers = [
-    ...previous.trips.flatMap((trip) => trip.layovers),
-    ...previous.removedLayovers.map(({ item }) => item),
-  ];
-  const knownLegs = knownTrips.flatMap((trip) => trip.legs);
+  const nowMs = now.toMillis();
+  const knownTrips = listKnown(previous.trips, previous.removedTrips, nowMs);
+  const previousLayovers = previous.trips.flatMap((trip) => trip.layovers);
+  const knownLayovers = listKnown(previousLayovers, previous.removedLayovers, nowMs);
 
-  const legs = parsedTrips
-    .flatMap((trip) => trip.legs)
-    .map((leg) => ({ id: claimId(knownLegs, (known) => isSameLeg(known, leg)) ?? createId(), ...leg }));
-  const currentTrip = previous.trips.find((trip) => isBefore(now, getLastLeg(trip).arriveAt));
-  const droppedFlownLegs =
-    currentTrip?.legs.filter((leg) => knownLegs.includes(leg) && isBefore(leg.arriveAt, now)) ?? [];
-  const allLegs = [...droppedFlownLegs, ...legs].sort((a, b) => getDurationMs(b.departAt, a.departAt));
+  const parsedLegs = parsedTrips.flatMap((trip) => trip.legs);
+  const legIds = matchLegs(listKnownLegs(knownTrips), parsedLegs, nowMs);
+  const calendarLegs = parsedLegs.map((leg) => ({ ...leg, id: legIds.get(leg) ?? createId() }));
+  const legs = restoreFlownLegs(calendarLegs, previous, homeAirports, nowMs);
 
-  const trips = groupTrips(allLegs, homeAirports).map((trip) => ({
-    id:
-      claimId(knownTrips, (known) => known.legs.some(({ id }) => trip.legs.some((leg) => leg.id === id))) ?? createId(),
-    legs: trip.legs,
-    layovers: trip.layovers.map((layover) => ({
-      id: claimId(knownLayovers, (known) => isSameLayover(known, layover)) ?? createId(),
-      ...layover,
-    })),
-  }));
+  const trips = assignTripAndLayoverIds(groupTrips(legs, homeAirports), knownTrips, knownLayovers, createId);
+  const layoverIds = collectIds(trips.flatMap((trip) => trip.layovers));
 
-  const merged = {
+  // Reuses every part of `previous` that is equal in value, whatever the order of its keys.
+  return replaceEqualDeep(previous, {
     trips,
-    removedTrips: listRemoved(knownTrips, previous.removedTrips, now),
-    removedLayovers: listRemoved(knownLayovers, previous.removedLayovers, now),
-  };
-  return JSON.stringify(merged) === JSON.stringify(previous) ? previous : merged;
+    removedTrips: listRemovedTrips(knownTrips, trips),
+    removedLayovers: knownLayovers.filter(({ item }) => !layoverIds.has(item.id)),
+  });
 }
