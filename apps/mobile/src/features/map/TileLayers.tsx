@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { G, Path } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
 
-import { convertToScreen, getWorldSize, type Camera } from "./camera";
+import { convertToScreen, getWorldSize, type Camera, type Viewport } from "./camera";
 import type { Size } from "./geometry";
 import { TILE_EXTENT, type LayerName } from "./tileFormat";
 import { loadTileGroups, MIN_CITY_ZOOM, type TileGroup } from "./tiles";
@@ -41,33 +41,54 @@ interface TileLayersProps extends Camera, Size {
   overscanFactor: number;
 }
 
-export const TileLayers = memo(function TileLayers(props: TileLayersProps): ReactElement[] {
+export const TileLayers = memo(function TileLayers(props: TileLayersProps): ReactElement {
   const colors = useColors();
   const { width, height, overscanFactor, ...camera } = props;
-  const isCityScale = camera.zoom >= MIN_CITY_ZOOM;
-  const layerStyles = isCityScale ? CITY_STYLES : REGION_STYLES;
-  const groups = loadTileGroups({ camera, width: width * overscanFactor, height: height * overscanFactor });
-  // Over fallback tiles, no land would cover the cut lines that `Coastline` erases.
-  const hasCoastline = !isCityScale && groups.length === 1;
+  const viewport = { camera, width, height };
+  const drawnSize = { width: width * overscanFactor, height: height * overscanFactor };
+  const groups = loadTileGroups({ camera, ...drawnSize });
+  const southEdgeY = convertToScreen(viewport, { x: camera.x, y: 1 }).y;
 
-  return groups.map((group) => {
-    const { zoom, origin, coveragePath, layerPaths } = group;
-    const { x, y } = convertToScreen({ camera, width, height }, origin);
-    const scale = getWorldSize(camera.zoom - zoom) / TILE_EXTENT;
-    return (
-      <G key={zoom} transform={`translate(${x} ${y}) scale(${scale})`} strokeLinejoin="round" strokeLinecap="round">
-        <Path d={coveragePath} fill={colors.mapWater} />
-        {hasCoastline && <Coastline group={group} strokeWidth={COASTLINE_WIDTH / scale} />}
-        {layerStyles.map(({ name, color, strokeWidth }, index) => {
-          const paint = strokeWidth
-            ? { fill: "none", stroke: colors[color], strokeWidth: strokeWidth / scale }
-            : { fill: colors[color] };
-          return name in layerPaths && <Path key={index} d={layerPaths[name]} {...paint} />;
-        })}
-      </G>
-    );
-  });
+  return (
+    <>
+      {groups.map((group) => (
+        <TileGroupLayers key={group.zoom} group={group} viewport={viewport} hasFallback={groups.length > 1} />
+      ))}
+      {/* Antarctica continues past the south edge of the projection. */}
+      {southEdgeY < drawnSize.height && (
+        <Rect x={(width - drawnSize.width) / 2} y={southEdgeY - 1} {...drawnSize} fill={colors.mapLand} />
+      )}
+    </>
+  );
 });
+
+interface TileGroupLayersProps {
+  group: TileGroup;
+  viewport: Viewport;
+  hasFallback: boolean;
+}
+
+function TileGroupLayers({ group, viewport, hasFallback }: TileGroupLayersProps): ReactElement {
+  const colors = useColors();
+  const { x, y } = convertToScreen(viewport, group.origin);
+  const scale = getWorldSize(viewport.camera.zoom - group.zoom) / TILE_EXTENT;
+  const isCityScale = viewport.camera.zoom >= MIN_CITY_ZOOM;
+  // Over fallback tiles, no land would cover the cut lines that `Coastline` erases.
+  const hasCoastline = !isCityScale && !hasFallback;
+
+  return (
+    <G transform={`translate(${x} ${y}) scale(${scale})`} strokeLinejoin="round" strokeLinecap="round">
+      <Path d={group.coveragePath} fill={colors.mapWater} />
+      {hasCoastline && <Coastline group={group} strokeWidth={COASTLINE_WIDTH / scale} />}
+      {(isCityScale ? CITY_STYLES : REGION_STYLES).map(({ name, color, strokeWidth }, index) => {
+        const paint = strokeWidth
+          ? { fill: "none", stroke: colors[color], strokeWidth: strokeWidth / scale }
+          : { fill: colors[color] };
+        return name in group.layerPaths && <Path key={index} d={group.layerPaths[name]} {...paint} />;
+      })}
+    </G>
+  );
+}
 
 /** Strokes the land's outline, then erases the cut lines, where that outline crosses bays. Goes beneath the land. */
 function Coastline({ group, strokeWidth }: { group: TileGroup; strokeWidth: number }): ReactElement {

@@ -7,6 +7,8 @@ import type { Point, Size } from "./geometry";
 
 /** Less than the distance at which a scroll view starts to scroll: 8 points on Android and 10 on iOS. */
 const PAN_ACTIVATION_DISTANCE = 6;
+/** The strip at the left edge that is left to the swipe-back gesture. */
+const BACK_GESTURE_WIDTH = 24;
 
 interface MapGestureOptions extends Size {
   liveCamera: SharedValue<Camera>;
@@ -24,6 +26,7 @@ export function createMapGesture(options: MapGestureOptions): ComposedGesture {
   const pan = Gesture.Pan()
     .withTestId("map-pan")
     .averageTouches(true)
+    .hitSlop({ left: -BACK_GESTURE_WIDTH })
     .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
     .onChange(({ changeX, changeY }) => liveCamera.set(panCamera(liveCamera.get(), { x: changeX, y: changeY })))
     .onEnd(() => scheduleOnRN(onMoveEnd, liveCamera.get()));
