@@ -45,4 +45,5 @@ const sharedHotelSchema = detailsSchema
 
 export const hotelListSchema = z.object({ hotels: z.array(sharedHotelSchema) });
 
+export type SharedHotel = z.infer<typeof sharedHotelSchema>;
 export type HotelRequest = z.infer<typeof hotelRequestSchema>;

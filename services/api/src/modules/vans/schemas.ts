@@ -27,4 +27,5 @@ const vanInstructionSchema = vanFieldsSchema
 
 export const vanListSchema = z.object({ vans: z.array(vanInstructionSchema).describe("Newest first.") });
 
+export type VanInstruction = z.infer<typeof vanInstructionSchema>;
 export type VanRequest = z.infer<typeof vanRequestSchema>;
