@@ -59,7 +59,12 @@ const config: ExpoConfig = {
     ],
     [
       "expo-notifications",
-      { icon: "./assets/images/notification.png", color: NIGHT_COLOR, sounds: ["./assets/sounds/wake_alarm.wav"] },
+      {
+        icon: "./assets/images/notification.png",
+        color: NIGHT_COLOR,
+        defaultChannel: "trip-updates",
+        sounds: ["./assets/sounds/wake_alarm.wav"],
+      },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-splash-screen", { image: "./assets/images/mark.png", imageWidth: 240, backgroundColor: NIGHT_COLOR }],

@@ -1,3 +1,4 @@
+import { connectToRoom } from "./api/chatSocket";
 import { createApiClient, type ApiClientOptions } from "./api/client";
 import { createQueryCache } from "./api/queryCache";
 import { endSession, getSessionToken } from "./features/account/sessionStore";
@@ -13,7 +14,13 @@ export function createServices(adapters: Adapters): Services {
     onUnauthorized: (errorCode) => void endSession(adapters.secureStorage, errorCode),
   };
   const api = createApiClient(apiOptions);
-  const clients: Clients = { ...adapters, ...createQueryCache(), api, billing: adapters.createBilling(api) };
+  const clients: Clients = {
+    ...adapters,
+    ...createQueryCache(),
+    api,
+    billing: adapters.createBilling(api),
+    connectToRoom: (roomId, listeners) => connectToRoom(apiOptions, roomId, listeners),
+  };
 
   return { ...clients, ...createSyncTasks(clients) };
 }

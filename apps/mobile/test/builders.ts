@@ -1,7 +1,10 @@
 import { DateTime } from "luxon";
 
+import { createAlarm } from "../src/features/alarms/alarm";
 import { createFormatter } from "../src/format/formatter";
 import { addMillis, HOUR_MS } from "../src/time/instant";
+
+export const CREW_ID = "crew_testpilot1";
 
 export const celsiusFormatter = createFormatter({ units: "C", distanceUnit: "km", uses24HourClock: true });
 
@@ -86,6 +89,56 @@ export function buildWeather({
     attribution: { text: "Test weather", url: null },
     current: hourly[0],
     hourly,
+    ...overrides,
+  };
+}
+
+/** Wakes at 05:15 in Denver for a 06:15 van and the estimated 07:00 report of `buildTrip`. */
+export function buildAlarm(overrides = {}) {
+  const times = { fireAt: "2027-02-10T12:15:00Z", vanAt: "2027-02-10T13:15:00Z", reportAt: "2027-02-10T14:00:00Z" };
+  return {
+    ...createAlarm({ id: "trip-1-layover", airport: "DEN", timeZone: "America/Denver", customLeadMin: null, ...times }),
+    ...overrides,
+  };
+}
+
+export function buildPick(overrides = {}) {
+  return {
+    id: "pick-1",
+    crewId: "crew_otherpilot",
+    city: "denver-den",
+    category: "eat",
+    name: "Juniper Noodle Bar",
+    note: "Open until midnight.",
+    area: "Downtown",
+    lat: 39.75,
+    lon: -104.99,
+    createdAt: "2027-02-06T12:00:00Z",
+    ...overrides,
+  };
+}
+
+export function buildVan(overrides = {}) {
+  return {
+    id: "van-1",
+    hotelId: "hotel-1",
+    hotelName: "Larkspur Downtown",
+    airline: "AA",
+    role: "pilot",
+    text: "Level 5, island 3.",
+    updatedAt: "2027-01-20T12:00:00Z",
+    isOwn: false,
+    ...overrides,
+  };
+}
+
+export function buildMessage(overrides = {}) {
+  return {
+    id: "message-1",
+    roomId: "denver-den_20270209",
+    crewId: "crew_otherpilot",
+    text: "Noodles at six?",
+    createdAt: "2027-02-08T13:31:00Z",
     ...overrides,
   };
 }

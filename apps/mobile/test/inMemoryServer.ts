@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 
+import { attachInMemoryChat } from "./inMemoryChat";
 import { createRoutes, createServerState } from "./inMemoryRoutes";
 
 const STATUS_CODES = {
@@ -49,10 +50,19 @@ export async function startInMemoryServer(initialState = {}) {
   });
 
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
-  stopFunctions.push(async () => {
+  const chatServer = attachInMemoryChat(httpServer, state, failures);
+  stopFunctions.push(() => {
     httpServer.close().closeAllConnections();
-    await once(httpServer, "close");
+    return chatServer.close();
   });
 
-  return { url: `http://127.0.0.1:${httpServer.address().port}`, state, failures, requests };
+  const listRequestBodies = (route) => requests.filter((request) => request.route === route).map(({ body }) => body);
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+    state,
+    failures,
+    requests,
+    listRequestBodies,
+    chatServer,
+  };
 }

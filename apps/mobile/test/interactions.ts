@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 /** Waits for the control, then presses it. */
 export async function pressControl(role, name) {
@@ -7,6 +7,23 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl("button", name);
+}
+
+function getTextContent(node) {
+  return typeof node === "string" ? node : node.children.map(getTextContent).join("");
+}
+
+/** Matches `pattern` against all of a button's text. The `name` option matches only one text element at a time. */
+export function findButtonByContent(pattern) {
+  return waitFor(() => {
+    const button = screen.getAllByRole("button").find((element) => pattern.test(getTextContent(element)));
+    if (!button) throw new Error(`No button's text matches ${pattern}`);
+    return button;
+  });
+}
+
+export async function pressButtonByContent(pattern) {
+  await fireEventAsync.press(await findButtonByContent(pattern));
 }
 
 export function openTab(name) {
@@ -23,5 +40,13 @@ export function openSampleTrip() {
 
 export async function openLayover(cityName) {
   await openSampleTrip();
-  await pressButton(cityName);
+  await pressButtonByContent(new RegExp(`^Layover.*${cityName}`));
+}
+
+/** Opens the Denver layover and sets its alarm for a van at `vanTime`. */
+export async function setDenverAlarm(vanTime = "06:30") {
+  await openLayover("Denver");
+  await pressButton("Set your van time");
+  await enterText("Van time", vanTime);
+  await pressButton("Set alarm");
 }

@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { act, renderAsync, screen } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 
+import { CREW_ID } from "./builders";
 import { setNow } from "./clock";
 import { startInMemoryServer } from "./inMemoryServer";
 import { buildSampleTripEvents } from "./sampleTrip";
@@ -11,11 +13,10 @@ import { WORK_CALENDAR } from "../dev/standIns/calendarReader";
 import { createStandInAdapters } from "../dev/standIns/createStandInAdapters";
 import { App } from "../src/App";
 import { createServices } from "../src/createServices";
+import { useNotificationStatus } from "../src/features/notifications/notificationStatus";
 import { useProfile } from "../src/features/profile/profileStore";
 import { useCalendarStatus } from "../src/features/schedule/scheduleStore";
 import { saveStores, useStorageStatus } from "../src/storage/persistedStore";
-
-export const CREW_ID = "crew_testpilot1";
 
 const TRIAL = { kind: "trial", startAt: "2027-02-01T14:00:00.000Z", endAt: "2027-03-01T14:00:00.000Z" };
 
@@ -35,6 +36,23 @@ export function writeStore(name, state) {
   return AsyncStorage.setItem(`store.${name}`, JSON.stringify({ version: 1, state }));
 }
 
+let processCount = 0;
+
+/** The stores are module state, so a response to an earlier simulated process must not reach them. */
+function createProcessAdapters(devStore) {
+  const processNumber = ++processCount;
+  const adapters = createStandInAdapters(devStore);
+
+  async function fetchWhileRunning(url, init) {
+    const response = await adapters.fetch(url, init);
+    const body = await response.text();
+    if (processNumber !== processCount) throw new Error(`Process ${processNumber} has ended`);
+    return new Response(body || null, { status: response.status });
+  }
+
+  return { ...adapters, fetch: fetchWhileRunning };
+}
+
 /** Launches the app as on a fresh install. `dev` sets the stand-ins' state, `server` and `failures` the server's. */
 export async function renderApp({ dev = {}, server: serverState = {}, failures = {}, now } = {}) {
   if (now) setNow(now);
@@ -45,9 +63,10 @@ export async function renderApp({ dev = {}, server: serverState = {}, failures =
   /** Ends the app's process and starts one without a user interface. Only storage and `devStore` carry over. */
   async function restartProcess() {
     await saveStores();
-    for (const store of [useStorageStatus, useCalendarStatus]) store.setState(store.getInitialState());
+    for (const store of [useStorageStatus, useCalendarStatus, useNotificationStatus])
+      store.setState(store.getInitialState());
     onlineManager.setOnline(true);
-    return createServices(createStandInAdapters(devStore));
+    return createServices(createProcessAdapters(devStore));
   }
 
   async function launchApp() {
@@ -59,8 +78,10 @@ export async function renderApp({ dev = {}, server: serverState = {}, failures =
     await launchApp();
   }
 
+  const listAlarmTimes = () => devStore.getState().pendingAlarms.map(({ fireAt }) => fireAt);
+
   await launchApp();
-  return { server, devStore, launchApp, restartApp, restartProcess };
+  return { server, devStore, listAlarmTimes, launchApp, restartApp, restartProcess };
 }
 
 /** Launches the app for a signed-in, entitled pilot whose calendar holds the sample trip, and waits for Trips. */
@@ -80,7 +101,7 @@ export async function renderOnboardedApp({ profile = {}, dev = {}, server = {}, 
     dev: {
       calendarPermission: "granted",
       notificationPermission: "granted",
-      secrets: { sessionToken: "session-token" },
+      secrets: { sessionToken: randomUUID() },
       ...dev,
     },
     server: {

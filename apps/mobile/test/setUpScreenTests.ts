@@ -4,7 +4,7 @@ import { cleanupAsync, configure } from "@testing-library/react-native";
 import { setNow, START_TIME } from "./clock";
 import { stopInMemoryServers } from "./inMemoryServer";
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // Requests to the in-memory server settle outside `act`. Any other console error fails the test.
 const consoleErrors = [];

@@ -2,7 +2,7 @@ import type { ApiClient } from "../../src/api/client";
 import { createApiBilling } from "../../src/platform/apiBilling";
 import type { Billing, Entitlement } from "../../src/platform/interfaces";
 import type { DevState, DevStore } from "../devStore";
-import { waitForSlowResponse } from "./delay";
+import { waitForMode } from "./delay";
 
 const ACTIVE: Entitlement = { status: "active", expiresAt: "2099-01-01T00:00:00Z" };
 const INACTIVE: Entitlement = { status: "inactive" };
@@ -22,7 +22,7 @@ export function createBillingStandIn(devStore: DevStore, api: ApiClient): Billin
   ): Promise<Result> {
     const { billingMode } = devStore.getState();
     if (billingMode === "failing") throw new Error('billingMode is "failing"');
-    if (billingMode === "slow") await waitForSlowResponse();
+    await waitForMode(devStore, "billingMode");
     return forcedResults[billingMode] ?? callProduction();
   }
 

@@ -1,6 +1,6 @@
 import type { CalendarReader } from "../../src/platform/interfaces";
 import type { DevStore } from "../devStore";
-import { waitForSlowResponse } from "./delay";
+import { waitForMode } from "./delay";
 import { createPermissionStandIn } from "./permission";
 
 export const WORK_CALENDAR = { id: "work", title: "Work schedule", sourceName: "MiCrew" };
@@ -19,7 +19,7 @@ export function createCalendarReaderStandIn(devStore: DevStore): CalendarReader 
     async listEvents(calendarId, start, end) {
       const { calendarMode, calendarEvents } = devStore.getState();
       if (calendarId !== WORK_CALENDAR.id) return [];
-      if (calendarMode === "slow") await waitForSlowResponse();
+      await waitForMode(devStore, "calendarMode");
       if (calendarMode === "failing" || calendarMode === "deleted")
         throw new Error(`calendarMode is "${calendarMode}"`);
       return calendarEvents.filter(

@@ -1,5 +1,18 @@
-const SLOW_RESPONSE_MS = 8_000;
+import type { DevStore } from "../devStore";
 
-export function waitForSlowResponse(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+const SLOW_RESPONSE_MS = 5_000;
+
+/** Waits five seconds if the mode under `key` is "slow", or for as long as it is "stalled". */
+export function waitForMode(devStore: DevStore, key: "networkMode" | "calendarMode" | "billingMode"): Promise<void> {
+  const mode = devStore.getState()[key];
+  if (mode === "slow") return new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+  if (mode !== "stalled") return Promise.resolve();
+
+  return new Promise((resolve) => {
+    const unsubscribe = devStore.subscribe((state) => {
+      if (state[key] === "stalled") return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }

@@ -1,6 +1,6 @@
 import type { Adapters, NetworkMonitor } from "../../src/platform/interfaces";
 import type { DevStore } from "../devStore";
-import { waitForSlowResponse } from "./delay";
+import { waitForMode } from "./delay";
 
 export function createFetchStandIn(devStore: DevStore): Adapters["fetch"] {
   return async (url, init) => {
@@ -8,7 +8,7 @@ export function createFetchStandIn(devStore: DevStore): Adapters["fetch"] {
     if (networkMode === "offline") throw new TypeError("Network request failed");
     if (networkMode === "failing")
       return new Response('{"code":"service_unavailable","message":"networkMode is failing"}', { status: 503 });
-    if (networkMode === "slow") await waitForSlowResponse();
+    await waitForMode(devStore, "networkMode");
     return fetch(url, init);
   };
 }

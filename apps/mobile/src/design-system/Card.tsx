@@ -10,13 +10,20 @@ import { useColors } from "./useColors";
 
 interface CardProps {
   children: ReactNode;
+  /** Lets the content, such as a map, reach the card's edges. */
+  isFlush?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, isFlush, onPress, style }: CardProps): ReactElement {
   const colors = useColors();
-  const cardStyle = [styles.card, { backgroundColor: colors.surface, borderColor: colors.divider }, style];
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: colors.surface, borderColor: colors.divider },
+    isFlush && styles.flush,
+    style,
+  ];
 
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadows.card,
   },
+  flush: { gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
   headerAction: { marginVertical: -spacing.md },
   sectionLabel: { marginTop: spacing.md, paddingHorizontal: spacing.sm },
 });

@@ -23,6 +23,8 @@ interface SheetProps {
   notice?: ReactNode;
   /** Makes closing ask first. */
   hasUnsavedChanges?: boolean;
+  /** Set it when the content has drag gestures of its own, such as a picker wheel. */
+  hasOwnGestures?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -33,6 +35,7 @@ export function Sheet({
   headerAccessory,
   notice,
   hasUnsavedChanges = false,
+  hasOwnGestures = false,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -72,6 +75,7 @@ export function Sheet({
       topInset={insets.top + spacing.sm}
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={!hasUnsavedChanges}
+      enableContentPanningGesture={!hasOwnGestures}
       keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole={null}

@@ -1,6 +1,6 @@
 import { DateTime } from "luxon";
 
-import type { Instant } from "../time/instant";
+import { DAY_MS, type Instant } from "../time/instant";
 import { getLocalEpochDay, toWallClockMs } from "../time/wallClock";
 
 /** Formats with a luxon `pattern`. The fixed locale makes luxon use its own English names instead of Intl. */
@@ -21,6 +21,11 @@ export function formatWeekday(instant: Instant, timeZone: string): string {
 /** "Tue, Feb 9" */
 export function formatWeekdayAndDate(instant: Instant, timeZone: string): string {
   return formatInZone(instant, timeZone, "ccc, LLL d");
+}
+
+/** "Tue, Feb 9" for a count of days since 1970-01-01. */
+export function formatEpochDay(epochDay: number): string {
+  return formatWeekdayAndDate(epochDay * DAY_MS, "UTC");
 }
 
 export function isSameLocalDay(instant: Instant, other: Instant, timeZone: string): boolean {

@@ -29,9 +29,13 @@ export interface Formatter {
   formatDistance: (distanceKm: number) => string;
 }
 
+export function formatClockTime(instant: Instant, timeZone: string, uses24HourClock: boolean): string {
+  return formatInZone(instant, timeZone, uses24HourClock ? "HH:mm" : "h:mm\u00a0a");
+}
+
 export function createFormatter({ units, distanceUnit, uses24HourClock }: DisplayPreferences): Formatter {
   function formatTime(instant: Instant, timeZone: string): string {
-    return formatInZone(instant, timeZone, uses24HourClock ? "HH:mm" : "h:mm\u00a0a");
+    return formatClockTime(instant, timeZone, uses24HourClock);
   }
 
   function formatDegrees(tempC: number): string {

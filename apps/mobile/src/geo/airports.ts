@@ -84,3 +84,7 @@ export function getCity(cityId: string): City {
 export function getAirportCity(code: string): City {
   return getCity(getAirport(code).cityId);
 }
+
+export function listCityAirports(cityId: string): Airport[] {
+  return AIRPORTS.filter((airport) => airport.cityId === cityId);
+}

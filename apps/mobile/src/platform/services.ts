@@ -1,6 +1,7 @@
 import { createContext, use } from "react";
 
 import type { Adapters, Billing } from "./interfaces";
+import type { RoomConnection, RoomListeners } from "../api/chatSocket";
 import type { ApiClient } from "../api/client";
 import type { QueryCache } from "../api/queryCache";
 
@@ -8,6 +9,7 @@ import type { QueryCache } from "../api/queryCache";
 export interface Clients extends Adapters, QueryCache {
   api: ApiClient;
   billing: Billing;
+  connectToRoom: (roomId: string, listeners: RoomListeners) => RoomConnection;
 }
 
 export interface SyncTasks {
@@ -15,6 +17,10 @@ export interface SyncTasks {
   hydrateState: () => Promise<boolean>;
   /** Resolves when the local steps are done. The network steps continue on their own. */
   syncSchedule: () => Promise<void>;
+  /** The step of `syncSchedule` that brings the system's alarms and reminders in line with the stores. */
+  syncNotifications: () => Promise<void>;
+  /** The network steps of `syncSchedule`. */
+  syncServerData: () => Promise<void>;
 }
 
 export type Services = Clients & SyncTasks;

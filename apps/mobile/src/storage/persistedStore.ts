@@ -31,6 +31,10 @@ const unreadableStores = new Set<RegisteredStore>();
 
 export const useStorageStatus = create<StorageStatus>(() => ({ loadState: "loading", hasWriteError: false }));
 
+export function areStoresLoaded(): boolean {
+  return useStorageStatus.getState().loadState === "loaded";
+}
+
 /** Writes every changed store. After a failure the changes stay in memory and the next call writes them. */
 export const saveStores = createSerialTask(async () => {
   const stores = [...unsavedStores];
@@ -66,7 +70,7 @@ export function createPersistedStore<State>({
 
   registeredStores.push(store);
   useStore.subscribe(() => {
-    if (useStorageStatus.getState().loadState !== "loaded") return;
+    if (!areStoresLoaded()) return;
     unsavedStores.add(store);
     void saveStores();
   });

@@ -34,6 +34,11 @@ export function listDuties(trip: Trip): Duty[] {
   return duties;
 }
 
+/** Returns each airport once, in the order flown. */
+export function listDutyAirports({ legs }: Duty): string[] {
+  return [...new Set(legs.flatMap(({ from, to }) => [from, to]))];
+}
+
 /** Returns the duty in progress, if any, followed by the later ones. */
 export function listUpcomingDuties(trips: Trip[], now: Instant): Duty[] {
   return trips.flatMap(listDuties).filter((duty) => isBefore(now, getReleaseTime(duty)));

@@ -29,10 +29,12 @@ export async function parseCalendar(
   return parseSchedule(events, { homeAirports: getProfile().homeAirports, deviceTimeZone: getDeviceTimeZone() });
 }
 
-function storeSchedule(calendarId: string, { trips, homeAirports }: ParseResult, now: DateTime<true>): void {
+function storeSchedule(calendarId: string, result: ParseResult, now: DateTime<true>): void {
   const previous = useScheduleStore.getState();
   const isSameCalendar = previous.calendarId === calendarId;
-  const schedule = mergeSchedule(previous.schedule, trips, { homeAirports, now, createId: createRandomId });
+  // An empty read infers no home airport.
+  const homeAirports = result.homeAirports.length > 0 ? result.homeAirports : previous.homeAirports;
+  const schedule = mergeSchedule(previous.schedule, result.trips, { homeAirports, now, createId: createRandomId });
   if (isSameCalendar && schedule === previous.schedule && shallow(homeAirports, previous.homeAirports)) return;
 
   const changes = isSameCalendar

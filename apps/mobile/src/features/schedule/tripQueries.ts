@@ -1,7 +1,7 @@
 import { getLastLeg, getReleaseTime } from "./duties";
 import { isHomeAirport } from "./groupTrips";
 import type { Layover, ParsedTrip, Trip } from "./types";
-import { addMillis, DAY_MS, isBefore, type Instant } from "../../time/instant";
+import { addMillis, DAY_MS, getDurationMs, isBefore, type Instant } from "../../time/instant";
 
 /** How long a trip that ends away from home stays current, while the rest of a reroute is not in the calendar. */
 const OPEN_ENDED_TRIP_RETENTION_MS = 2 * DAY_MS;
@@ -33,4 +33,9 @@ export function listUpcomingLayovers(trips: Trip[], now: Instant): Layover[] {
 
 export function isLayoverInProgress(layover: Layover, now: Instant): boolean {
   return !isBefore(now, layover.startAt) && isBefore(now, layover.endAt);
+}
+
+/** Sums the scheduled time of the legs that are not deadheads. */
+export function getBlockTimeMs({ legs }: Trip): number {
+  return legs.reduce((totalMs, leg) => totalMs + (leg.deadhead ? 0 : getDurationMs(leg.departAt, leg.arriveAt)), 0);
 }

@@ -50,14 +50,16 @@ export function isPrecipitating(sky: Sky): boolean {
   return getConditionStyle(sky).color === "precipitation";
 }
 
-/** Returns the most frequent precipitation if it lasts two hours or more, otherwise the most frequent condition. */
+/** Returns the most frequent precipitation if it lasts two hours or more, else the most frequent daytime sky. */
 export function summarizeSky(samples: Sky[]): Sky {
   const wetSamples = samples.filter(isPrecipitating);
+  const daylightSamples = samples.filter(({ isDay }) => isDay !== false);
+  const drySamples = daylightSamples.length > 0 ? daylightSamples : samples;
   const hourCounts = new Map<WeatherCondition, number>();
-  for (const { condition } of wetSamples.length >= 2 ? wetSamples : samples) {
+  for (const { condition } of wetSamples.length >= 2 ? wetSamples : drySamples) {
     if (condition) hourCounts.set(condition, (hourCounts.get(condition) ?? 0) + 1);
   }
 
   const [mostFrequent] = [...hourCounts].sort(([, a], [, b]) => b - a);
-  return { condition: mostFrequent?.[0] ?? null, isDay: samples.some(({ isDay }) => isDay !== false) };
+  return { condition: mostFrequent?.[0] ?? null, isDay: daylightSamples.length > 0 };
 }

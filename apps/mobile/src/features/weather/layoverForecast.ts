@@ -20,14 +20,15 @@ export type LayoverForecast = { layover: Layover } & (
   | { status: "unavailable" }
 );
 
-function getAvailabilityTime(layover: Layover): string {
-  return toIsoString((Math.floor(toMillis(layover.startAt) / DAY_MS) - HORIZON_DAYS) * DAY_MS);
+/** Returns when the forecast will first cover `instant`. */
+export function getForecastAvailabilityTime(instant: Instant): string {
+  return toIsoString((Math.floor(toMillis(instant) / DAY_MS) - HORIZON_DAYS) * DAY_MS);
 }
 
 /** Returns the airports of the `layovers` that have not ended and are within the forecast horizon. */
 export function listForecastAirports(layovers: Layover[], now: Instant): string[] {
   return layovers
-    .filter((layover) => isBefore(now, layover.endAt) && !isBefore(now, getAvailabilityTime(layover)))
+    .filter((layover) => isBefore(now, layover.endAt) && !isBefore(now, getForecastAvailabilityTime(layover.startAt)))
     .map(({ airport }) => airport);
 }
 
@@ -42,7 +43,7 @@ export function getLayoverForecast(
   weatherByAirport: WeatherByAirport,
   now: Instant,
 ): LayoverForecast {
-  const availableAt = getAvailabilityTime(layover);
+  const availableAt = getForecastAvailabilityTime(layover.startAt);
   if (isBefore(now, availableAt)) return { layover, status: "beyond_horizon", availableAt };
   if (!isBefore(now, layover.endAt)) return { layover, status: "ended" };
 

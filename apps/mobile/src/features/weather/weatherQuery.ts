@@ -1,17 +1,21 @@
-import { queryOptions, useQueries, type UseQueryOptions } from "@tanstack/react-query";
+import { queryOptions, useQueries, type QueryState, type UseQueryOptions } from "@tanstack/react-query";
 
 import { WEATHER_FRESH_MS, type AirportWeather, type WeatherByAirport } from "./samples";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import { useServices, type Clients } from "../../platform/services";
 import { getDurationMs, MINUTE_MS } from "../../time/instant";
 
+/** Freshness runs from `fetchedAt` and not from the download, because the server caches too. */
+function getFreshDurationMs({ data, dataUpdatedAt }: QueryState<AirportWeather>): number {
+  return Math.max(MINUTE_MS, data ? WEATHER_FRESH_MS - getDurationMs(data.fetchedAt, dataUpdatedAt) : 0);
+}
+
 export function buildWeatherQuery(api: ApiClient, airport: string): UseQueryOptions<AirportWeather> {
   return queryOptions<AirportWeather>({
     queryKey: ["api", "weather", airport],
     queryFn: () => getResponseBody(api.GET("/weather/{airport}", { params: { path: { airport } } })),
-    // Freshness runs from `fetchedAt`, because the server caches too.
-    staleTime: ({ state }) =>
-      Math.max(MINUTE_MS, WEATHER_FRESH_MS - getDurationMs(state.data?.fetchedAt ?? 0, state.dataUpdatedAt)),
+    staleTime: ({ state }) => getFreshDurationMs(state),
+    refetchInterval: ({ state }) => getFreshDurationMs(state),
   });
 }
 

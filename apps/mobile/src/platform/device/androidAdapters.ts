@@ -1,1 +1,2 @@
 export { createGoogleIdentityProvider } from "./googleIdentityProvider";
+export { androidAlarmScheduler } from "./androidAlarmScheduler";

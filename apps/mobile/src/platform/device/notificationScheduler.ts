@@ -1,0 +1,76 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import type { NotificationScheduler, ReminderRequest } from "../interfaces";
+import { getTriggerTimeMs, readStoredRequest } from "./notificationData";
+import { subscribeToResponses } from "./notificationResponses";
+
+/** Also the `defaultChannel` for pushes in app.config.ts. */
+const CHANNEL_ID = "trip-updates";
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Reminders and delay alerts",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function parseLink({ notification: { request } }: Notifications.NotificationResponse): string | undefined {
+  // On iOS, the custom keys of a push are in the trigger's payload and not in `content.data`.
+  const pushPayload = request.trigger && "payload" in request.trigger ? request.trigger.payload : undefined;
+  const link = request.content.data?.link ?? pushPayload?.link;
+  return typeof link === "string" ? link : undefined;
+}
+
+export function createNotificationScheduler(): NotificationScheduler {
+  // Without a handler, notifications are dropped while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    onOpen: (listener) => subscribeToResponses(parseLink, listener),
+
+    async requestPermission() {
+      // Android shows the prompt only after a channel exists.
+      await createChannel();
+      return (await Notifications.requestPermissionsAsync()).status;
+    },
+
+    async listPending() {
+      const notifications = await Notifications.getAllScheduledNotificationsAsync();
+      return notifications.flatMap(({ content }) => readStoredRequest<ReminderRequest>(content.data, "reminder"));
+    },
+
+    async schedule(request) {
+      const { id, title, body, link } = request;
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { link, reminder: JSON.stringify(request) } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: getTriggerTimeMs(request),
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+
+    async showNow({ id, title, body, link }) {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { link } },
+        trigger: { channelId: CHANNEL_ID },
+      });
+    },
+  };
+}
