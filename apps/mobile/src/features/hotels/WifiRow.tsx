@@ -1,0 +1,52 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+
+import { copyText, IconButton, ListRow, Row } from "../../design-system";
+import { useServices } from "../../platform/services";
+
+/** Resolves to "" if `passwordKey` is null. The password is dropped from memory when no view uses it. */
+export function useWifiPassword(passwordKey: string | null): UseQueryResult<string> {
+  const { secureStorage } = useServices();
+  return useQuery({
+    queryKey: ["device", "wifiPassword", passwordKey],
+    queryFn: async () => (passwordKey && (await secureStorage.getItem(passwordKey))) ?? "",
+    gcTime: 0,
+  });
+}
+
+export function WifiRow({ wifiName, passwordKey }: { wifiName: string; passwordKey: string | null }): ReactElement {
+  const { data: password, isError } = useWifiPassword(passwordKey);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const title = wifiName || "Wi-Fi";
+  if (!passwordKey) return <ListRow icon="wifi" title={title} subtitle="No password saved" />;
+  if (isError)
+    return (
+      <ListRow
+        icon="wifi"
+        title={title}
+        subtitle="Couldn't read the password. Unlock your phone and reopen this layover."
+      />
+    );
+
+  return (
+    <ListRow
+      icon="wifi"
+      title={title}
+      subtitle={isRevealed ? password : "•••••••• · only on this phone"}
+      accessory={
+        <Row style={{ marginHorizontal: -8 }}>
+          <IconButton
+            label={isRevealed ? "Hide password" : "Show password"}
+            icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+          <IconButton
+            label="Copy password"
+            icon="copy-outline"
+            onPress={() => copyText(password ?? "", "Password copied")}
+          />
+        </Row>
+      }
+    />
+  );
+}
