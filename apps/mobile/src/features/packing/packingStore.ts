@@ -8,8 +8,12 @@ import type { LayoverForecast } from "../weather/layoverForecast";
 export const usePackingStore = createPersistedStore({
   name: "packing",
   version: 1,
-  schema: z.object({ checkedItemIdsByTripId: z.record(z.string(), z.array(z.string())) }),
-  initialState: { checkedItemIdsByTripId: {} },
+  schema: z.object({
+    checkedItemIdsByTripId: z.record(z.string(), z.array(z.string())),
+    /** When each trip's reminder was last scheduled for. A time in the past means that it was sent. */
+    reminderTimesByTripId: z.record(z.string(), z.iso.datetime()),
+  }),
+  initialState: { checkedItemIdsByTripId: {}, reminderTimesByTripId: {} },
 });
 
 export function togglePackItem(tripId: string, itemId: string): void {
