@@ -1,0 +1,47 @@
+import type { SharedPick } from "./picksQuery";
+import { normalizeText } from "../../format/text";
+import type { City } from "../../geo/airports";
+import { getDistanceKm, type Coordinates } from "../../geo/distance";
+import { listNearbyPlaces, searchPlaces, type Place } from "../../geo/places";
+
+const MAX_OPTION_COUNT = 20;
+const CITY_RADIUS_KM = 150;
+
+const KIND_LABELS: Record<Place["kind"], string> = { neighborhood: "Neighborhood", town: "Area", airport: "Airport" };
+
+export interface LocationOption {
+  id: string;
+  title: string;
+  subtitle: string;
+  location: Coordinates & { area: string };
+  distanceKm?: number;
+}
+
+function buildPlaceOption({ id, name, kind, lat, lon }: Place): LocationOption {
+  return { id, title: name, subtitle: KIND_LABELS[kind], location: { area: name, lat, lon } };
+}
+
+function buildPickOption({ id, name, area, lat, lon }: SharedPick): LocationOption {
+  return { id, title: name, subtitle: `Crew pick · ${area}`, location: { area, lat, lon } };
+}
+
+export function searchLocations(query: string, city: City, picks: SharedPick[]): LocationOption[] {
+  const normalizedQuery = normalizeText(query);
+  const matchingPicks = picks.filter(({ name, area }) => normalizeText(`${name} ${area}`).includes(normalizedQuery));
+  return [
+    ...searchPlaces(query, city, MAX_OPTION_COUNT).map(buildPlaceOption),
+    ...matchingPicks.slice(0, MAX_OPTION_COUNT).map(buildPickOption),
+  ];
+}
+
+/**
+ * Returns bundled places and `picks`, nearest to `position` first. Outside the city it lists the city's own places,
+ * so that a pick is never located where its author happens to be.
+ */
+export function listLocationsByDistance(position: Coordinates, city: City, picks: SharedPick[]): LocationOption[] {
+  const origin = getDistanceKm(position, city) <= CITY_RADIUS_KM ? position : city;
+  return [...listNearbyPlaces(origin, MAX_OPTION_COUNT).map(buildPlaceOption), ...picks.map(buildPickOption)]
+    .map((option) => ({ ...option, distanceKm: getDistanceKm(position, option.location) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .slice(0, MAX_OPTION_COUNT);
+}
