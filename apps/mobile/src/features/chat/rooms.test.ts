@@ -1,0 +1,20 @@
+import { listRooms } from "./rooms";
+import { buildLayover } from "../../../test/builders";
+import { START_TIME } from "../../../test/clock";
+
+const TOKYO_LAYOVER = buildLayover({ airport: "NRT", startAt: "2027-02-27T16:00:00Z", endAt: "2027-03-01T18:00:00Z" });
+
+it("gives a layover one room for each local date", () => {
+  expect(listRooms([TOKYO_LAYOVER], START_TIME).map(({ id }) => id)).toEqual([
+    "tokyo-hnd_20270228",
+    "tokyo-hnd_20270301",
+    "tokyo-hnd_20270302",
+  ]);
+});
+
+it("starts with today's room during a layover", () => {
+  expect(listRooms([TOKYO_LAYOVER], "2027-02-28T20:00:00Z")[0]).toMatchObject({
+    id: "tokyo-hnd_20270301",
+    isCurrent: true,
+  });
+});
