@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import type { DevStore } from "./devStore";
 import { App } from "../src/App";
 import { Text, Touchable, useColors } from "../src/design-system";
+import { DeliveredNotification } from "./panel/DeliveredNotification";
 import { DevPanel } from "./panel/DevPanel";
 import type { Services } from "../src/platform/services";
 
@@ -21,6 +22,7 @@ export function DevApp({ services, devStore }: { services: Services; devStore: D
   return (
     <View style={[styles.fill, isWide && styles.sideBySide, { backgroundColor: useColors().surfaceVariant }]}>
       <View style={isWide ? styles.phone : styles.fill}>
+        {isPanelEnabled && <DeliveredNotification devStore={devStore} />}
         <App services={services} />
       </View>
       {isPanelEnabled && (isWide || isExpanded) && (

@@ -3,6 +3,8 @@ import type { Services } from "../../src/platform/services";
 import type { DevState, DevStore } from "../devStore";
 import { fillBrowserGaps } from "./fillBrowserGaps";
 import { createStandInAdapters } from "../standIns/createStandInAdapters";
+import { startNotificationDelivery } from "../standIns/notifications";
+import { startPushDelivery } from "../standIns/push";
 
 const DEV_STATE_KEY = "dev.state";
 
@@ -14,5 +16,8 @@ export function createDevServices(devStore: DevStore): Services {
   // The end-to-end tests and the browser console control the stand-ins through this global.
   Object.assign(window, { devStore });
 
-  return createServices(createStandInAdapters(devStore));
+  const services = createServices(createStandInAdapters(devStore));
+  startNotificationDelivery(devStore);
+  startPushDelivery(devStore, services.notificationScheduler);
+  return services;
 }

@@ -7,6 +7,8 @@ import { Card, CardHeader, spacing, StatusLine } from "../../src/design-system";
 import type { Services } from "../../src/platform/services";
 import { BILLING_MODES, CALENDAR_MODES, NETWORK_MODES, TEST_LOGINS, type DevState, type DevStore } from "../devStore";
 import { buildSampleSchedule, SCHEDULE_NAMES } from "../sampleSchedules";
+import { DelayFeedCard } from "./DelayFeedCard";
+import { NotificationsCard } from "./NotificationsCard";
 import { OptionGroup } from "./OptionGroup";
 import { PastedEventsField } from "./PastedEventsField";
 
@@ -18,6 +20,10 @@ const SETTINGS = [
   { key: "testLogin", label: "Test login", options: TEST_LOGINS },
   { key: "promptResponse", label: "Answer to prompts", options: ["granted", "denied"] },
   { key: "calendarPermission", label: "Calendar permission", options: PERMISSION_STATUSES },
+  { key: "notificationPermission", label: "Notification permission", options: PERMISSION_STATUSES },
+  { key: "locationPermission", label: "Location permission", options: PERMISSION_STATUSES },
+  { key: "hasExactAlarmAccess", label: "Exact alarm access", options: [true, false] },
+  { key: "isSchedulingFailing", label: "Scheduling fails", options: [false, true] },
   { key: "calendarMode", label: "Calendar", options: CALENDAR_MODES },
   { key: "isSecureStorageFailing", label: "Secure storage fails", options: [false, true] },
 ] as const;
@@ -49,6 +55,8 @@ export function DevPanel({ services, devStore }: { services: Services; devStore:
         />
         <PastedEventsField onPaste={(calendarEvents) => updateState({ calendarEvents })} />
       </Card>
+      <NotificationsCard services={services} />
+      <DelayFeedCard services={services} devStore={devStore} />
       <Card>
         <CardHeader title="Stand-ins" />
         {SETTINGS.map(({ key, label, options }) => (

@@ -1,10 +1,14 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
 import { useColors } from "../design-system";
+import { openLink } from "./openLink";
 import { RootNavigator } from "./RootNavigator";
+import type { RootParams } from "./routeParams";
+import { AlarmOverlay } from "../features/alarms/AlarmOverlay";
+import { useServices } from "../platform/services";
 
 function useNavigationTheme(): Theme {
   const { primary, background, text, divider, error } = useColors();
@@ -13,11 +17,22 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigation(): ReactElement {
+  const navigationRef = useNavigationContainerRef<RootParams>();
+  const [isReady, setIsReady] = useState(false);
+  const { notificationScheduler } = useServices();
+  const theme = useNavigationTheme();
+
+  useEffect(() => {
+    if (isReady) return notificationScheduler.onOpen((link) => openLink(navigationRef, link));
+  }, [isReady, navigationRef, notificationScheduler]);
+
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
-      <BottomSheetModalProvider>
-        <RootNavigator />
-      </BottomSheetModalProvider>
-    </NavigationContainer>
+    <AlarmOverlay>
+      <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </AlarmOverlay>
   );
 }

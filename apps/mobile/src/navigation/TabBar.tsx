@@ -17,7 +17,13 @@ import {
 } from "../design-system";
 import type { TabParams } from "./routeParams";
 
-const TAB_ICONS = { Trips: "airplane" } satisfies Record<keyof TabParams, IconName>;
+const TAB_ICONS = {
+  Trips: "airplane",
+  Briefing: "partly-sunny",
+  Picks: "compass",
+  Chat: "chatbubbles",
+  Settings: "settings",
+} as const satisfies Record<keyof TabParams, IconName>;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();

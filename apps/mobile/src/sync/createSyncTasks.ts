@@ -1,15 +1,13 @@
 import { DateTime } from "luxon";
 
-import { syncServerData } from "./syncServerData";
+import { deleteOrphanedEdits } from "./deleteOrphanedEdits";
+import { exchangeServerData } from "./exchangeServerData";
+import { updateNotifications } from "./updateNotifications";
 import { loadSession } from "../features/account/sessionStore";
 import { readCalendar } from "../features/schedule/readCalendar";
 import type { Clients, SyncTasks } from "../platform/services";
 import { createSerialTask } from "../storage/createSerialTask";
-import { loadStores, saveStores, useStorageStatus } from "../storage/persistedStore";
-
-function isLoaded(): boolean {
-  return useStorageStatus.getState().loadState === "loaded";
-}
+import { areStoresLoaded, loadStores, saveStores, useStorageStatus } from "../storage/persistedStore";
 
 async function loadStoredData({ secureStorage, restoreQueries }: Clients): Promise<boolean> {
   if (!(await loadStores())) return false;
@@ -19,24 +17,31 @@ async function loadStoredData({ secureStorage, restoreQueries }: Clients): Promi
 
 export function createSyncTasks(clients: Clients): SyncTasks {
   const runHydration = createSerialTask(async () => {
-    if (isLoaded()) return;
+    if (areStoresLoaded()) return;
     const hasLoaded = await loadStoredData(clients).catch(() => false);
     useStorageStatus.setState({ loadState: hasLoaded ? "loaded" : "failed" });
   });
 
   async function hydrateState(): Promise<boolean> {
     await runHydration();
-    return isLoaded();
+    return areStoresLoaded();
   }
 
-  const runServerSync = createSerialTask(() => syncServerData(clients, DateTime.utc()));
+  const syncNotifications = createSerialTask(async () => {
+    if (!(await hydrateState())) return;
+    await updateNotifications(clients, DateTime.utc());
+    await saveStores();
+  });
+
+  const syncServerData = createSerialTask(() => exchangeServerData(clients, DateTime.utc()));
 
   const syncSchedule = createSerialTask(async () => {
     if (!(await hydrateState())) return;
     await readCalendar(clients.calendarReader, DateTime.utc());
-    await saveStores();
-    void runServerSync();
+    deleteOrphanedEdits();
+    await syncNotifications();
+    void syncServerData();
   });
 
-  return { hydrateState, syncSchedule };
+  return { hydrateState, syncSchedule, syncNotifications, syncServerData };
 }

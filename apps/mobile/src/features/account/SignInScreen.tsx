@@ -9,6 +9,7 @@ import { ERROR_MESSAGES, ErrorBanner } from "../../api/ErrorBanner";
 import { Banner, Button, ConfirmSheet, HeroScrollContent, ListRow, Column, BrandHero } from "../../design-system";
 import type { IdentityCredential } from "../../platform/interfaces";
 import { useServices } from "../../platform/services";
+import { SetAlarmsCard } from "../alarms/SetAlarmsCard";
 
 export function SignInScreen(): ReactElement {
   const services = useServices();
@@ -49,6 +50,7 @@ export function SignInScreen(): ReactElement {
       {sessionErrorCode && (
         <Banner tone="warning" title="You're signed out" message={ERROR_MESSAGES[sessionErrorCode]} />
       )}
+      <SetAlarmsCard />
       <Column>
         <ListRow
           icon="shield-checkmark"

@@ -4,6 +4,7 @@ import type { IdentityCredential } from "../../platform/interfaces";
 import type { Services } from "../../platform/services";
 import { createRandomId } from "../../storage/ids";
 import { resetStores } from "../../storage/persistedStore";
+import { deleteDelayWatches } from "../delays/syncDelayWatches";
 import { getProfile, updateProfile } from "../profile/profileStore";
 
 function createCrewId(): string {
@@ -39,13 +40,14 @@ export async function switchAccount(services: Services, credential: IdentityCred
   await startSession(services.secureStorage, sessionToken);
 }
 
-/** Signs out on the phone even if the server cannot be reached. */
 export async function signOut(services: Services): Promise<void> {
-  await services.api.DELETE("/sessions/current").catch(() => undefined);
+  await deleteDelayWatches(services);
+  await services.api.DELETE("/sessions/current");
   await endSession(services.secureStorage);
 }
 
 export async function deleteAccount(services: Services): Promise<void> {
+  await deleteDelayWatches(services);
   await services.api.DELETE("/account");
   await Promise.all([endSession(services.secureStorage), clearPhoneData(services)]);
 }

@@ -2,23 +2,32 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { deleteAccount, signOut } from "./accountActions";
+import { endSession } from "./sessionStore";
 import { ErrorBanner } from "../../api/ErrorBanner";
-import { ConfirmSheet, Text } from "../../design-system";
+import { Banner, ConfirmSheet, Text } from "../../design-system";
 import { useServices } from "../../platform/services";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();
-  const { mutate, isPending } = useMutation({ mutationFn: () => signOut(services) });
+  const { mutate, isPending, isError } = useMutation({ mutationFn: () => signOut(services) });
 
   return (
     <ConfirmSheet
       title="Sign out?"
-      message="Delay alerts stop. Your trips and notes stay on this phone, and alarms that you've set still ring."
-      confirmLabel="Yes, sign out"
+      message="Reminders and delay alerts stop. Your trips and notes stay on this phone, and alarms that you've set still ring."
+      confirmLabel={isError ? "Sign out anyway" : "Yes, sign out"}
       isLoading={isPending}
-      onConfirm={mutate}
+      onConfirm={isError ? () => void endSession(services.secureStorage) : mutate}
       onClose={onClose}
-    />
+    >
+      {isError && (
+        <Banner
+          tone="error"
+          title="Couldn't reach Nightstop"
+          message="If you sign out now, delay alerts for the next 7 days may still arrive."
+        />
+      )}
+    </ConfirmSheet>
   );
 }
 

@@ -4,6 +4,7 @@ import { PurchasePanel } from "./PurchasePanel";
 import { Column, ListRow, Row, Screen, ScrollContent, TextButton, useDisclosure } from "../../design-system";
 import { DeleteAccountSheet, SignOutSheet } from "../account/accountSheets";
 import { LegalLinks } from "../account/LegalLinks";
+import { SetAlarmsCard } from "../alarms/SetAlarmsCard";
 
 export function PaywallScreen(): ReactElement {
   const signOutSheet = useDisclosure();
@@ -12,6 +13,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <Screen title="Ready for every trip">
       <ScrollContent>
+        <SetAlarmsCard />
         <Column style={{ flexGrow: 1 }}>
           <ListRow icon="briefcase" title="Pack once, pack right" subtitle="One reminder with highs, lows and a list" />
           <ListRow

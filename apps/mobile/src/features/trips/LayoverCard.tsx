@@ -2,10 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Chip, Column, Gradient, radii, Row, sizes, spacing, Text, Touchable } from "../../design-system";
+import {
+  Chip,
+  Column,
+  Divider,
+  Gradient,
+  Icon,
+  radii,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from "../../design-system";
 import { formatDuration } from "../../format/durations";
 import { getAirportCity } from "../../geo/airports";
-import { getDurationMs } from "../../time/instant";
+import { type Instant, getDurationMs } from "../../time/instant";
+import { useSetAlarm } from "../alarms/alarmStore";
+import { useLayoverHotel } from "../hotels/hotelStore";
 import { buildPackingList } from "../packing/buildPackingList";
 import { useFormatter } from "../profile/profileStore";
 import { getConditionStyle } from "../weather/conditions";
@@ -13,10 +27,20 @@ import { describeForecast } from "../weather/describeForecast";
 import type { LayoverForecast } from "../weather/layoverForecast";
 import { WeatherIcon } from "../weather/WeatherIcon";
 
-export function LayoverCard({ forecast, isLoading }: { forecast: LayoverForecast; isLoading: boolean }): ReactElement {
+export function LayoverCard({
+  forecast,
+  isLoading,
+  now,
+}: {
+  forecast: LayoverForecast;
+  isLoading: boolean;
+  now: Instant;
+}): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { layover } = forecast;
+  const hotel = useLayoverHotel(layover);
+  const alarm = useSetAlarm(layover.id, now);
   const isAvailable = forecast.status === "available";
 
   return (
@@ -52,6 +76,20 @@ export function LayoverCard({ forecast, isLoading }: { forecast: LayoverForecast
             ))}
           </Row>
         )}
+        <Divider color="gradientHighlight" />
+        <Row gap="sm">
+          <Icon name={hotel ? "bed" : "add-circle-outline"} color="onGradient" />
+          <Text color="onGradient" numberOfLines={2} style={styles.hotelName}>
+            {hotel?.name ?? "Add your hotel"}
+          </Text>
+          {alarm && <Icon name="alarm" size={16} color="onGradient" />}
+          {alarm && (
+            <Text variant="bodyStrong" color="onGradient">
+              {formatter.formatTime(alarm.fireAt, alarm.timeZone)}
+            </Text>
+          )}
+          <Icon name="chevron-forward" size={18} color="onGradient" />
+        </Row>
       </Gradient>
     </Touchable>
   );
@@ -59,5 +97,6 @@ export function LayoverCard({ forecast, isLoading }: { forecast: LayoverForecast
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: sizes.cardPadding, borderRadius: radii.card },
+  hotelName: { flex: 1 },
   shrink: { flexShrink: 1 },
 });

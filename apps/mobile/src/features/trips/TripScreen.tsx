@@ -1,36 +1,58 @@
 import { Fragment, type ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LayoverCard } from "./LayoverCard";
 import { LegRow } from "./LegRow";
 import { RemovedFromSchedule } from "./RemovedFromSchedule";
-import { Column, HeroScrollContent, RowGroup, SectionLabel, spacing, Text } from "../../design-system";
+import { Column, HeroScrollContent, RowGroup, SectionLabel, sizes, spacing, Text } from "../../design-system";
 import { formatWeekdayAndDate } from "../../format/dates";
 import { formatDuration } from "../../format/durations";
 import { joinParts } from "../../format/text";
-import { getAirport } from "../../geo/airports";
+import { getAirport, getAirportCity } from "../../geo/airports";
 import type { ScreenProps } from "../../navigation/routeParams";
-import { getDurationMs } from "../../time/instant";
+import { isBefore } from "../../time/instant";
 import { useNow } from "../../time/useNow";
+import { AlarmCard } from "../alarms/AlarmCard";
+import { AlarmRow } from "../alarms/AlarmRow";
+import { listAlarmTargets } from "../alarms/alarmTargets";
+import { RouteMap } from "../map/RouteMap";
 import { PackingSummaryRow } from "../packing/PackingSummaryRow";
 import { useFormatter } from "../profile/profileStore";
 import { getLastLeg, getReportTime, listDuties, type Duty } from "../schedule/duties";
 import { formatTripDates, formatTripLength } from "../schedule/formatTrip";
-import { useTrips } from "../schedule/scheduleStore";
+import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
+import { getBlockTimeMs } from "../schedule/tripQueries";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
 import { WeatherFooter } from "../weather/WeatherFooter";
+
+const ROUTE_HEIGHT = 170;
 
 export function TripScreen({ route }: ScreenProps<"Trip">): ReactElement {
   const now = useNow();
   const trip = useTrips().find(({ id }) => id === route.params.tripId);
   const { forecasts, isLoading, weatherByAirport } = useLayoverForecasts(trip?.layovers ?? [], now);
+  const homeAirports = useHomeAirports();
+  const topInset = useSafeAreaInsets().top + sizes.touchTarget;
   if (!trip) return <RemovedFromSchedule />;
 
-  const blockMs = trip.legs
-    .filter((leg) => !leg.deadhead)
-    .reduce((totalMs, leg) => totalMs + getDurationMs(leg.departAt, leg.arriveAt), 0);
+  const blockMs = getBlockTimeMs(trip);
+  const alarmTargets = listAlarmTargets(trip, homeAirports);
+  const endTarget = alarmTargets.find(({ leg }) => !leg);
+  const layoverAirports = trip.layovers.map(({ airport }) => airport);
 
   return (
-    <HeroScrollContent title={formatTripDates(trip)} hero={<Column style={{ height: 100 }} />}>
+    <HeroScrollContent
+      title={formatTripDates(trip)}
+      hero={
+        <RouteMap
+          legs={trip.legs}
+          layoverAirports={layoverAirports}
+          height={topInset + ROUTE_HEIGHT}
+          topInset={topInset}
+          isInteractive
+        />
+      }
+    >
       <Column style={{ paddingTop: spacing.lg, paddingHorizontal: spacing.xs }}>
         <Text role="heading" variant="display">
           {formatTripDates(trip)}
@@ -44,18 +66,28 @@ export function TripScreen({ route }: ScreenProps<"Trip">): ReactElement {
       </RowGroup>
       {listDuties(trip).map((duty) => {
         const forecast = forecasts.find(({ layover }) => layover.startAt === getLastLeg(duty).arriveAt);
+        const homeTarget = alarmTargets.find(
+          ({ leg, layover }) => leg === duty.legs[0] && !layover && isBefore(now, leg.departAt),
+        );
         return (
           <Fragment key={duty.legs[0].id}>
             <DutyLabel duty={duty} />
             <RowGroup>
+              {homeTarget && <AlarmRow target={homeTarget} now={now} />}
               {duty.legs.map((leg) => (
                 <LegRow key={leg.id} leg={leg} />
               ))}
             </RowGroup>
-            {forecast && <LayoverCard forecast={forecast} isLoading={isLoading} />}
+            {forecast && <LayoverCard forecast={forecast} isLoading={isLoading} now={now} />}
           </Fragment>
         );
       })}
+      {endTarget && (
+        <>
+          <SectionLabel>Ends in {getAirportCity(endTarget.airport).name}</SectionLabel>
+          <AlarmCard target={endTarget} now={now} />
+        </>
+      )}
       <WeatherFooter weatherByAirport={weatherByAirport} />
     </HeroScrollContent>
   );

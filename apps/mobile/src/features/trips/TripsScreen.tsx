@@ -1,18 +1,23 @@
 import type { ReactElement } from "react";
 
 import { CalendarErrorBanner, CheckCalendarButton, NoTrips } from "./calendarStatusViews";
+import { CurrentTripCard } from "./CurrentTripCard";
 import { ScheduleChangesCard } from "./ScheduleChangesCard";
 import { TripCard } from "./TripCard";
+import { getTripPhase } from "./tripPhase";
 import { Column, Screen, SectionLabel, VirtualList } from "../../design-system";
 import { formatInZone } from "../../format/dates";
 import { getAirport } from "../../geo/airports";
 import { useServices } from "../../platform/services";
 import type { Instant } from "../../time/instant";
 import { useNow } from "../../time/useNow";
+import { AlarmNoticeList } from "../alarms/AlarmNoticeList";
+import { useAlarms } from "../alarms/alarmStore";
+import { NotificationAccessBanner } from "../notifications/NotificationAccessBanner";
+import { useProfile } from "../profile/profileStore";
 import { getReportTime } from "../schedule/duties";
 import { HomeBasePrompt } from "../schedule/HomeBasePrompt";
 import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
-import { listUpcomingTrips } from "../schedule/tripQueries";
 import type { Trip } from "../schedule/types";
 import { UnparsedEventsLine } from "../schedule/UnparsedEventsLine";
 
@@ -25,15 +30,25 @@ function formatMonthLabel({ legs: [firstLeg] }: Trip, now: Instant): string {
 export function TripsScreen(): ReactElement {
   const { syncSchedule } = useServices();
   const now = useNow();
-  const [nextTrip, ...laterTrips] = listUpcomingTrips(useTrips(), useHomeAirports(), now);
+  const trips = useTrips();
+  const homeAirports = useHomeAirports();
+  const packLeadHours = useProfile((profile) => profile.packLeadHours);
+  const phase = getTripPhase({ trips, alarms: useAlarms(), homeAirports, packLeadHours, now });
+  const laterTrips = phase ? trips.slice(trips.indexOf(phase.trip) + 1) : [];
   const monthLabels = laterTrips.map((trip) => formatMonthLabel(trip, now));
 
   const header = (
     <>
-      {nextTrip && <CalendarErrorBanner />}
+      {phase && <CalendarErrorBanner />}
+      <AlarmNoticeList now={now} />
       <ScheduleChangesCard now={now} />
-      {nextTrip && <TripCard trip={nextTrip} now={now} />}
-      {nextTrip && <HomeBasePrompt />}
+      {phase && (
+        <>
+          <CurrentTripCard phase={phase} now={now} />
+          <NotificationAccessBanner />
+          <HomeBasePrompt />
+        </>
+      )}
     </>
   );
 
@@ -43,7 +58,7 @@ export function TripsScreen(): ReactElement {
         items={laterTrips}
         header={header}
         footer={<UnparsedEventsLine />}
-        placeholder={nextTrip ? undefined : <NoTrips />}
+        placeholder={phase ? undefined : <NoTrips />}
         onRefresh={syncSchedule}
         renderItem={(trip, index) => (
           <Column gap="md">
