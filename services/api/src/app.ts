@@ -17,7 +17,7 @@ import { registerVanRoutes } from "./modules/vans/routes.ts";
 import { registerWeatherRoutes } from "./modules/weather/routes.ts";
 import { registerAuthentication } from "./plugins/authentication.ts";
 import { compileValidator, registerErrorHandlers, sendError } from "./plugins/errors.ts";
-import { buildLoggerOptions } from "./plugins/logging.ts";
+import { buildLoggerOptions, RequestLogController } from "./plugins/logging.ts";
 import { registerOpenApi } from "./plugins/openApi.ts";
 import { registerWriteRateLimit } from "./plugins/rateLimit.ts";
 
@@ -28,6 +28,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   const { config } = dependencies;
   const app = Fastify({
     logger: buildLoggerOptions(config.LOG_LEVEL),
+    logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
@@ -38,7 +39,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
 
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
-  await app.register(helmet);
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } } });
   registerErrorHandlers(app);
   registerAuthentication(app, dependencies);
   await registerWriteRateLimit(app, dependencies);

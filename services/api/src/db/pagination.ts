@@ -22,13 +22,17 @@ export function parseCursor(cursor: string | undefined): (Date | string)[] {
  * `itemsSql` must select `id` and `"createdAt"`, and sort by `created_at DESC, id DESC`.
  */
 export function buildPageSql(listName: string, itemsSql: string): string {
+  // With a constant LIMIT, the cached plan assumes an average city or room and sorts all of its rows.
+  // A subquery makes the planner read the index in order, which is as fast for the largest one.
   return `
     SELECT json_build_object(
       '${listName}', coalesce(to_json(items[:${PAGE_SIZE}]), '[]'),
-      'nextCursor', CASE WHEN cardinality(items) > ${PAGE_SIZE} THEN instants[${PAGE_SIZE}] || '_' || ids[${PAGE_SIZE}] END
+      'nextCursor', CASE
+        WHEN cardinality(items) > ${PAGE_SIZE} THEN instants[${PAGE_SIZE}] || '_' || ids[${PAGE_SIZE}]
+      END
     )::text
     FROM (
       SELECT array_agg(item) AS items, array_agg("createdAt") AS instants, array_agg(id) AS ids
-      FROM (${itemsSql} LIMIT ${PAGE_SIZE + 1}) AS item
+      FROM (${itemsSql} LIMIT (SELECT ${PAGE_SIZE + 1})) AS item
     ) AS page`;
 }
