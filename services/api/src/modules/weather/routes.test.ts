@@ -1,7 +1,7 @@
 import { gunzipSync } from "node:zlib";
-import { expect, it, vi } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 
-import { createTestApp, HOUR_MS, MINUTE_MS, START_TIME } from "../../../test/testApp.ts";
+import { createTestApp, HOUR_MS, MINUTE_MS, pool, START_TIME } from "../../../test/testApp.ts";
 import { airportWeatherSchema } from "./schemas.ts";
 
 async function createWeatherTestApp(options) {
@@ -87,6 +87,14 @@ it("serves the last forecast after a restart while the source is down", async ()
   const response = await getWeather();
 
   expect(response.json().fetchedAt).toBe(START_TIME);
+});
+
+it("serves a forecast that could not be stored", async () => {
+  const { getWeather } = await createWeatherTestApp();
+  await pool.query("ALTER TABLE forecasts ADD CONSTRAINT reject_writes CHECK (false)");
+  onTestFinished(() => pool.query("ALTER TABLE forecasts DROP CONSTRAINT reject_writes"));
+
+  expect((await getWeather()).statusCode).toBe(200);
 });
 
 it("responds 503 without repeating the request when the source fails and nothing is stored", async () => {

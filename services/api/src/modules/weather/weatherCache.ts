@@ -4,13 +4,14 @@ import { setTimeout } from "node:timers/promises";
 import { gzipSync } from "node:zlib";
 
 import type { Dependencies } from "../../dependencies.ts";
+import { MINUTE_MS } from "../../durations.ts";
 import type { Airport } from "../../geo/airports.ts";
 import { findForecast, upsertForecast, type StoredForecast } from "./queries.ts";
 import type { AirportWeather } from "./schemas.ts";
 
-const FORECAST_TTL_MS = 30 * 60_000;
+const FORECAST_TTL_MS = 30 * MINUTE_MS;
 /** Applies only to an airport that has never had a forecast. */
-const FAILURE_TTL_MS = 60_000;
+const FAILURE_TTL_MS = MINUTE_MS;
 /** How long a request waits for the source when an older forecast can be served. */
 const REFRESH_TIMEOUT_MS = 1_500;
 const MAX_CACHED_AIRPORT_COUNT = 1_000;
@@ -58,7 +59,7 @@ export function createWeatherCache(
     try {
       const forecast = await weatherSource.fetchForecast(airport);
       const stored = { airport: airport.code, fetchedAt: clock.now(), forecast };
-      await upsertForecast(pool, stored);
+      await upsertForecast(pool, stored).catch((error: unknown) => log.warn({ err: error }, "Forecast write failed"));
       return cacheForecast(stored);
     } catch (error) {
       log.warn({ err: error }, "Forecast refresh failed");
