@@ -28,7 +28,7 @@ afterAll(async () => {
   await dropDatabase(databaseName);
 });
 
-export function createTestClock() {
+function createTestClock() {
   let nowMs = Date.parse(START_TIME);
   return {
     now: () => new Date(nowMs),

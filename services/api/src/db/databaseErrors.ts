@@ -1,6 +1,6 @@
 import { DatabaseError } from "pg";
 
-// SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout), and Node's network errors.
+// SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown, timeout), and network errors.
 const TRANSIENT_CODE_PATTERN = /^(08|40|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)/;
 // pg reports these conditions without a code.
 const TRANSIENT_MESSAGE_PATTERN =

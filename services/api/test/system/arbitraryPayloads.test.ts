@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { createChatTestApp, connectSocket } from "../chatTestApp.ts";
+import { chatAckSchema } from "../../src/modules/chat/schemas.ts";
+import { connectSocket, createChatTestApp } from "../chatTestApp.ts";
 import { buildMessage, postPick, ROOM_ID } from "../posts.ts";
 import { buildHttpRequest, SAMPLE_PICK, SAMPLE_REQUESTS } from "../sampleRequests.ts";
 import { createTestApp } from "../testApp.ts";
@@ -65,7 +66,7 @@ it.each([
   const { socket } = await createClient();
 
   const property = fc.asyncProperty(generateMutations(samplePayload), async (payload) => {
-    const { error } = await socket.emitWithAck(eventName, payload);
+    const { error } = chatAckSchema.parse(await socket.emitWithAck(eventName, payload));
     expect([undefined, "invalid_request", "not_found"]).toContain(error?.code);
   });
 

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { connect } from "node:net";
 import { describe, expect, it } from "vitest";
 
 import { startApiProcess } from "../apiProcess.ts";
@@ -9,6 +11,19 @@ import { pool } from "../testApp.ts";
 async function listMessageIds() {
   return (await pool.query("SELECT id FROM messages")).rows.map(({ id }) => id);
 }
+
+it.each(["/socket.io/", "/chat"])("survives a WebSocket upgrade at %s whose connection is reset", async (path) => {
+  const api = await startApiProcess();
+  const connection = connect(new URL(api.url).port, "127.0.0.1").on("error", () => undefined);
+  await once(connection, "connect");
+  connection.write(`GET ${path} HTTP/1.1\r\nHost: localhost\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n`);
+  await api.sendRequest({ operation: "GET /health/ready" });
+
+  connection.resetAndDestroy();
+  await api.sendRequest({ operation: "GET /health/ready" });
+
+  expect(await api.stopProcess("SIGTERM")).toBe(0);
+});
 
 describe("SIGKILL", () => {
   /** Sends 100 messages and kills the process at the 20th acknowledgement. */

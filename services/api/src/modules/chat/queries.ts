@@ -8,7 +8,8 @@ interface MessageRow extends ChatMessage {
   isVisible: boolean;
 }
 
-const MESSAGE_COLUMNS_SQL = `id, room_id AS "roomId", crew_id AS "crewId", text, format_instant(created_at) AS "createdAt"`;
+const MESSAGE_COLUMNS_SQL = `id, room_id AS "roomId", crew_id AS "crewId", text,
+  format_instant(created_at) AS "createdAt"`;
 
 const queryMessagePage = defineSessionQuery<string>(
   "list_messages",

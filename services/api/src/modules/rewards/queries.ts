@@ -45,7 +45,7 @@ export async function listAccountIdsToReward(database: Database, maxCreatedAt: D
   return rows.map((row) => row.account_id);
 }
 
-/** Credits the account's pending posts from `maxCreatedAt` or earlier. Each is evaluated once, so a rename adds nothing. */
+/** Credits the posts from `maxCreatedAt` or earlier. Each is evaluated once, so a rename adds nothing. */
 export async function creditPosts(database: Database, accountId: string, maxCreatedAt: Date): Promise<void> {
   await database.query(
     `WITH due_posts AS (
@@ -53,7 +53,8 @@ export async function creditPosts(database: Database, accountId: string, maxCrea
      ), evaluated_picks AS (
        UPDATE picks SET is_reward_pending = false WHERE id IN (SELECT post_id FROM due_posts)
      ), evaluated_hotels AS (
-       UPDATE hotel_details SET is_reward_pending = false WHERE id IN (SELECT post_id FROM due_posts) AND account_id = $1
+       UPDATE hotel_details SET is_reward_pending = false
+       WHERE account_id = $1 AND id IN (SELECT post_id FROM due_posts)
      )
      INSERT INTO reward_credits (account_id, place_key) SELECT $1, place_key FROM due_posts ON CONFLICT DO NOTHING`,
     [accountId, maxCreatedAt],

@@ -31,7 +31,9 @@ export async function appendFreeMonth(
   await client.query(
     `INSERT INTO subscription_periods (account_id, kind, start_at, end_at)
      SELECT $1, $2, start_at, (start_at AT TIME ZONE 'UTC' + interval '1 month') AT TIME ZONE 'UTC'
-     FROM (SELECT greatest($3, max(end_at)) AS start_at FROM subscription_periods WHERE account_id = $1) AS next_period`,
+     FROM (
+       SELECT greatest($3, max(end_at)) AS start_at FROM subscription_periods WHERE account_id = $1
+     ) AS next_period`,
     [accountId, kind, now],
   );
 }
