@@ -20,6 +20,14 @@ export default defineConfig({
   },
   projects: [
     { name: "tests", testMatch: "{acceptance,journeys}/*.spec.ts" },
-    { name: "screenshots", testMatch: "screenshots/*.spec.ts", timeout: 600_000, use: { deviceScaleFactor: 2 } },
+    ...[
+      { width: 390, height: 844 },
+      { width: 320, height: 568 },
+    ].map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
+      testMatch: "screenshots/*.spec.ts",
+      timeout: 600_000,
+      use: { viewport, deviceScaleFactor: 2, isPanelEnabled: false },
+    })),
   ],
 });

@@ -1,10 +1,10 @@
 // Usage: npm run generate:airports -- <modules_directory>. See docs/bundled-data.md.
 import { readFileSync, writeFileSync } from "node:fs";
 
-import { readGeoNames, type GeoNamesRecord } from "./readGeoNames";
-import { readSourceAirports, type SourceAirport } from "./readSourceAirports";
 import type { AirportTables } from "../apps/mobile/src/geo/airports";
 import { getDistanceKm } from "../apps/mobile/src/geo/distance";
+import { readGeoNames, type GeoNamesRecord } from "./readGeoNames";
+import { readSourceAirports, type SourceAirport } from "./readSourceAirports";
 
 const APP_OUTPUT_PATH = "apps/mobile/assets/data/airports.json";
 const API_OUTPUT_PATH = "services/api/data/airports.json";

@@ -1,9 +1,9 @@
 // Renders the app icon, the splash mark and the notification icon.
 import { chromium } from "@playwright/test";
 
-import { getChromiumLaunchOptions } from "./chromium";
 import { AIRPLANE_PATH, CRESCENT_PATH } from "../apps/mobile/src/design-system/shapes";
 import { gradients, lightColors } from "../apps/mobile/src/design-system/tokens";
+import { getChromiumLaunchOptions } from "./chromium";
 
 const { accent, onGradient } = lightColors;
 

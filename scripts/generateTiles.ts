@@ -3,8 +3,6 @@ import type { Feature } from "geojson";
 import geojsonvt from "geojson-vt";
 import { mkdirSync, writeFileSync } from "node:fs";
 
-import { listDestinations } from "./listDestinations";
-import { readNaturalEarth } from "./readNaturalEarth";
 import { createBox, getBoundingBox, type Point } from "../apps/mobile/src/features/map/geometry";
 import { getWorldWidthKm, listTileIndexes, projectCoordinates } from "../apps/mobile/src/features/map/mercator";
 import {
@@ -20,6 +18,8 @@ import {
   type TileTable,
   type TileZoom,
 } from "../apps/mobile/src/features/map/tileFormat";
+import { listDestinations } from "./listDestinations";
+import { readNaturalEarth } from "./readNaturalEarth";
 
 const OUTPUT_DIRECTORY = "apps/mobile/assets/data/tiles";
 const MAX_POLAR_ZOOM = 4;

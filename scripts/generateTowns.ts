@@ -1,12 +1,12 @@
 // Usage: npm run generate:towns -- <modules_directory>. See docs/bundled-data.md.
 import { writeFileSync } from "node:fs";
 
-import { listDestinations } from "./listDestinations";
-import { readGeoNames } from "./readGeoNames";
 import { AIRPORTS, CITIES } from "../apps/mobile/src/geo/airports";
 import { getDistanceKm, type Coordinates } from "../apps/mobile/src/geo/distance";
 import { groupByCell, listCellKeys } from "../apps/mobile/src/geo/grid";
 import { serializeTowns, type Town, type TownTable } from "../apps/mobile/src/geo/townFormat";
+import { listDestinations } from "./listDestinations";
+import { readGeoNames } from "./readGeoNames";
 
 const OUTPUT_PATH = "apps/mobile/assets/data/towns.json";
 

@@ -2,8 +2,8 @@ import type { Feature } from "geojson";
 import path from "node:path";
 import { read as readShapefile } from "shapefile";
 
-import { extractSharedEdges, mergeLines } from "./lineGeometry";
 import type { LayerName } from "../apps/mobile/src/features/map/tileFormat";
+import { extractSharedEdges, mergeLines } from "./lineGeometry";
 
 /** Countries whose states are large enough to read at the scale of a route. */
 const STATE_BOUNDARY_COUNTRIES = ["USA", "CAN", "AUS", "BRA"];

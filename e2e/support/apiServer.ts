@@ -45,6 +45,14 @@ export async function startApiServer(environment) {
     pool,
     startProcess,
     killProcess,
+    async setDelayFeed(delayPrograms) {
+      const response = await fetch(`${server.url}/dev/delay-feed`, {
+        method: "PUT",
+        headers: { "content-type": "application/json" },
+        body: JSON.stringify({ delayPrograms }),
+      });
+      if (!response.ok) throw new Error(`PUT /dev/delay-feed responded with status ${response.status}`);
+    },
     async dispose() {
       await killProcess();
       await pool.end();

@@ -25,8 +25,11 @@ export class Phone {
     return this.getControl("tab", name).click();
   }
 
-  enterText(label, text) {
-    return this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  async enterText(label, text) {
+    const field = this.page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+    // Unlike `fill`, `click` waits for a sheet to stop moving.
+    await field.click();
+    await field.fill(text);
   }
 
   getDevState() {
@@ -35,6 +38,21 @@ export class Phone {
 
   setDevState(changes) {
     return this.page.evaluate((state) => window.devStore.setState(state), changes);
+  }
+
+  /** Reloads the app with `devState` applied to the stand-ins. */
+  async restartApp(devState = {}) {
+    await this.setDevState(devState);
+    await this.page.reload();
+    await this.page.getByRole("heading").first().waitFor();
+  }
+
+  deleteStoredData(...keyPrefixes) {
+    return this.page.evaluate((prefixes) => {
+      for (const key of Object.keys(localStorage)) {
+        if (prefixes.some((prefix) => key.startsWith(prefix))) localStorage.removeItem(key);
+      }
+    }, keyPrefixes);
   }
 
   /** Brings the app to the foreground, which starts a sync. */
@@ -60,6 +78,7 @@ export class Phone {
 
   async completeOnboarding() {
     await this.requestCalendarAccess();
+    await this.getControl("radio", "Work schedule").click();
     await this.pressButton("Use this calendar");
     await expect(this.getText("Checked just now")).toBeVisible();
   }
@@ -68,6 +87,38 @@ export class Phone {
     return this.getControl("button", /[A-Z]{3} · [A-Z]{3}/)
       .first()
       .click();
+  }
+
+  /** Replaces the calendar's events and syncs. */
+  async setCalendarEvents(calendarEvents) {
+    await this.setDevState({ calendarEvents });
+    await this.resumeApp();
+  }
+
+  async setVanTime(time) {
+    await this.pressButton("Set your van time");
+    await this.enterText("Van time", time);
+    await this.pressButton("Set alarm");
+  }
+
+  async sendReport() {
+    await this.getControl("radio", "Spam or advertising").click();
+    await this.pressButton("Send report");
+    await expect(this.getText(/^Reported\./)).toBeVisible();
+  }
+
+  async openFirstRoom() {
+    await this.openTab("Chat");
+    await this.getControl("button", "Denver").first().click();
+  }
+
+  async sendMessage(text) {
+    await this.enterText("Message", text);
+    await this.pressButton("Send");
+  }
+
+  longPressText(text) {
+    return this.getText(text).click({ delay: 900 });
   }
 
   async openLayover(cityName) {

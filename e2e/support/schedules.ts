@@ -1,4 +1,5 @@
 import { buildTripEvents } from "../../apps/mobile/dev/buildTripEvents";
+import { buildSampleSchedule } from "../../apps/mobile/dev/sampleSchedules";
 import { getLocalEpochDay, resolveLocalTime } from "../../apps/mobile/src/time/wallClock";
 
 export const NEW_YORK = "America/New_York";
@@ -17,4 +18,8 @@ export function buildOvernightTripEvents(hotelName) {
     ["DL903", "DEN-ATL", (getLocalTimeMs(2, "08:30", DENVER) - getLocalTimeMs(1, "08:15", DENVER)) / 60_000, 170],
   ];
   return buildTripEvents(legs, getLocalTimeMs(1, "06:00", NEW_YORK));
+}
+
+export function buildSchedule(name) {
+  return buildSampleSchedule(name, Date.now());
 }
