@@ -33,11 +33,7 @@ export default defineConfig(
       "import/order": [
         "error",
         {
-          groups: [
-            ["builtin", "external"],
-            ["parent", "sibling", "index"],
-          ],
-          "newlines-between": "always",
+          groups: [["builtin", "external"], "parent", "sibling"],
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],

@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import type { DevStore } from "./devStore";
 import { App } from "../src/App";
 import { Text, Touchable, useColors } from "../src/design-system";
+import type { Services } from "../src/platform/services";
+import type { DevStore } from "./devStore";
 import { DeliveredNotification } from "./panel/DeliveredNotification";
 import { DevPanel } from "./panel/DevPanel";
-import type { Services } from "../src/platform/services";
 
 const PHONE_SIZE = { width: 390, maxHeight: 844 };
 const MIN_SIDE_BY_SIDE_WIDTH = 760;

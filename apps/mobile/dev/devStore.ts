@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand";
 
-import { buildSampleSchedule } from "./sampleSchedules";
 import type { Coordinates } from "../src/geo/distance";
 import type { AlarmRequest, CalendarEvent, PermissionStatus, ReminderRequest } from "../src/platform/interfaces";
+import { buildSampleSchedule } from "./sampleSchedules";
 
 export const TEST_LOGINS = ["captain", "first-officer", "relief-pilot", "check-pilot", "refused"] as const;
 export const BILLING_MODES = ["server", "active", "inactive", "trial used", "slow", "failing"] as const;

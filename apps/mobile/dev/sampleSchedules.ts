@@ -1,7 +1,7 @@
-import { buildTripEvents, type LegTemplate } from "./buildTripEvents";
 import type { CalendarEvent } from "../src/platform/interfaces";
 import { HOUR_MS, MINUTE_MS, toIsoString } from "../src/time/instant";
 import { getLocalEpochDay, resolveLocalTime } from "../src/time/wallClock";
+import { buildTripEvents, type LegTemplate } from "./buildTripEvents";
 
 const BASE_TIME_ZONE = "America/New_York";
 

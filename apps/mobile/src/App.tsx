@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { fontSources, ToastHost, useColors } from "./design-system";
+import { ColorsProvider, Column, fontSources, ToastHost, useColors } from "./design-system";
 import { LoadErrorScreen, RenderErrorScreen } from "./features/recovery/recoveryScreens";
 import { WriteErrorBanner } from "./features/recovery/WriteErrorBanner";
 import { AppNavigation } from "./navigation/AppNavigation";
@@ -22,12 +22,14 @@ export function App({ services }: { services: Services }): ReactElement {
   useEffect(() => startSyncTriggers(services), [services]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
+    <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <QueryClientProvider client={services.queryClient}>
-              <AppContent />
+              <ColorsProvider>
+                <AppContent />
+              </ColorsProvider>
             </QueryClientProvider>
           </ServicesContext>
         </KeyboardProvider>
@@ -40,6 +42,7 @@ function AppContent(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const loadState = useStorageStatus((status) => status.loadState);
   const hasWriteError = useStorageStatus((status) => status.hasWriteError);
+  const backgroundColor = useColors().background;
   const isReady = loadState !== "loading" && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -48,13 +51,13 @@ function AppContent(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <>
+    <Column fill style={{ backgroundColor }}>
       <StatusBar style="auto" />
       <ErrorBoundary FallbackComponent={RenderErrorScreen}>
         {loadState === "loaded" ? <AppNavigation /> : <LoadErrorScreen />}
       </ErrorBoundary>
       {hasWriteError && <WriteErrorBanner />}
       <ToastHost />
-    </>
+    </Column>
   );
 }

@@ -57,7 +57,7 @@ export function buildTrip({ id = "trip-1", outbound = {}, inbound = {} } = {}) {
   };
 }
 
-export function buildWeatherSample(overrides = {}) {
+function buildWeatherSample(overrides = {}) {
   return {
     time: "2027-02-09T20:00:00Z",
     tempC: 20,

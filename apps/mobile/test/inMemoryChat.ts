@@ -1,7 +1,7 @@
 import { Server } from "socket.io";
 
-import { CREW_ID } from "./builders";
 import { toIsoString } from "../src/time/instant";
+import { CREW_ID } from "./builders";
 
 /** Adds Socket.IO with in-memory rooms. `failures.handshake` and `failures.message` hold the error code of a refusal. */
 export function attachInMemoryChat(httpServer, state, failures) {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { buildWeather, CREW_ID } from "./builders";
 import type { Schemas } from "../src/api/types";
 import { addMillis, DAY_MS, toIsoString } from "../src/time/instant";
+import { buildWeather, CREW_ID } from "./builders";
 
 export function createServerState() {
   return {

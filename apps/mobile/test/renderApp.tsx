@@ -4,10 +4,6 @@ import { act, renderAsync, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 
-import { CREW_ID } from "./builders";
-import { setNow } from "./clock";
-import { startInMemoryServer } from "./inMemoryServer";
-import { buildSampleTripEvents } from "./sampleTrip";
 import { createDevStore } from "../dev/devStore";
 import { WORK_CALENDAR } from "../dev/standIns/calendarReader";
 import { createStandInAdapters } from "../dev/standIns/createStandInAdapters";
@@ -17,6 +13,10 @@ import { useNotificationStatus } from "../src/features/notifications/notificatio
 import { useProfile } from "../src/features/profile/profileStore";
 import { useCalendarStatus } from "../src/features/schedule/scheduleStore";
 import { saveStores, useStorageStatus } from "../src/storage/persistedStore";
+import { CREW_ID } from "./builders";
+import { setNow } from "./clock";
+import { startInMemoryServer } from "./inMemoryServer";
+import { buildSampleTripEvents } from "./sampleTrip";
 
 const TRIAL = { kind: "trial", startAt: "2027-02-01T14:00:00.000Z", endAt: "2027-03-01T14:00:00.000Z" };
 

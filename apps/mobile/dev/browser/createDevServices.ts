@@ -1,10 +1,10 @@
 import { createServices } from "../../src/createServices";
 import type { Services } from "../../src/platform/services";
 import type { DevState, DevStore } from "../devStore";
-import { fillBrowserGaps } from "./fillBrowserGaps";
 import { createStandInAdapters } from "../standIns/createStandInAdapters";
 import { startNotificationDelivery } from "../standIns/notifications";
 import { startPushDelivery } from "../standIns/push";
+import { fillBrowserGaps } from "./fillBrowserGaps";
 
 const DEV_STATE_KEY = "dev.state";
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { OptionGroup } from "./OptionGroup";
 import { Card, CardHeader, showToast, StatusLine } from "../../src/design-system";
 import type { DelayProgram } from "../../src/features/delays/delayStatus";
 import { listDutyAirports, listUpcomingDuties } from "../../src/features/schedule/duties";
@@ -10,6 +9,7 @@ import { addMillis, HOUR_MS } from "../../src/time/instant";
 import { useNow } from "../../src/time/useNow";
 import type { DevStore } from "../devStore";
 import { callDevRoute } from "../standIns/network";
+import { OptionGroup } from "./OptionGroup";
 
 export function DelayFeedCard({ services, devStore }: { services: Services; devStore: DevStore }): ReactElement {
   const now = useNow();

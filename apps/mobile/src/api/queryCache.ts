@@ -1,8 +1,8 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient, type Query } from "@tanstack/react-query";
 
-import { createQueryStorage, QUERY_KEY_PREFIX } from "./queryStorage";
 import { DAY_MS, MINUTE_MS } from "../time/instant";
+import { createQueryStorage, QUERY_KEY_PREFIX } from "./queryStorage";
 
 /** Change this when a response changes shape, so that stored responses are discarded. */
 const CACHE_FORMAT_VERSION = "1";

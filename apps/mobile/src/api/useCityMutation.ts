@@ -1,13 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { showToast } from "../design-system";
-import type { ApiClient } from "./client";
 import { useServices } from "../platform/services";
+import type { ApiClient } from "./client";
 
 interface CityMutationOptions<Result> {
   cityId: string;
   sendRequest: (api: ApiClient) => Promise<Result>;
   confirmation: string;
+  deleteDraft?: () => void;
   /** Not called if the user has left the form in the meantime. */
   onSuccess: (result: Result) => void;
 }
@@ -17,6 +18,7 @@ export function useCityMutation<Result>({
   cityId,
   sendRequest,
   confirmation,
+  deleteDraft,
   onSuccess,
 }: CityMutationOptions<Result>): { mutate: () => void; error: Error | null; isPending: boolean } {
   const { api, queryClient } = useServices();
@@ -25,6 +27,7 @@ export function useCityMutation<Result>({
     async onSuccess() {
       void queryClient.invalidateQueries({ queryKey: ["api", "rewards"] });
       await queryClient.invalidateQueries({ queryKey: ["api", "city", cityId], refetchType: "all" });
+      deleteDraft?.();
       showToast(confirmation);
     },
   });

@@ -56,7 +56,11 @@ export function StatusLine({ icon, text, action }: { icon: IconName; text: strin
       <Text variant="caption" color="textSecondary" style={styles.statusText}>
         {text}
       </Text>
-      {action && <TextButton variant="captionStrong" {...action} />}
+      {action && (
+        <Column style={styles.statusAction}>
+          <TextButton variant="captionStrong" {...action} />
+        </Column>
+      )}
     </Row>
   );
 }
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
   banner: { padding: spacing.lg, borderRadius: radii.banner },
   actions: { columnGap: spacing.xl, marginBottom: -spacing.sm },
   statusLine: { paddingHorizontal: spacing.xs },
+  statusAction: { marginVertical: -6 },
   statusText: { flex: 1 },
 });

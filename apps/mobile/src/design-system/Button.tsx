@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { radii, shadows, sizes, spacing, tones, type ColorName, type TextVariant } from "./tokens";
+import { radii, shadows, sizes, spacing, tones, type ColorName, type ColorPair, type TextVariant } from "./tokens";
 import { Touchable } from "./Touchable";
 import { useColors } from "./useColors";
 
@@ -16,7 +16,7 @@ const BUTTON_VARIANTS = {
   onGradient: tones.onGradient,
   raised: { background: "surface", foreground: "text" },
   plain: { background: "transparent", foreground: "primary" },
-} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+} satisfies Record<string, ColorPair>;
 
 interface ButtonProps {
   label: string;
@@ -35,6 +35,11 @@ export interface Action {
   onPress: () => void;
 }
 
+function getButtonColors(variant: keyof typeof BUTTON_VARIANTS, isDisabled: boolean): ColorPair {
+  if (!isDisabled) return BUTTON_VARIANTS[variant];
+  return variant === "accent" ? tones.onGradient : tones.muted;
+}
+
 export function Button({
   label,
   onPress,
@@ -45,7 +50,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { background, foreground } = isDisabled ? tones.muted : BUTTON_VARIANTS[variant];
+  const { background, foreground } = getButtonColors(variant, isDisabled);
 
   return (
     <Touchable
@@ -75,7 +80,7 @@ export function IconButton({
   isDisabled = false,
 }: Omit<ButtonProps, "isLoading" | "style"> & { icon: IconName }): ReactElement {
   const colors = useColors();
-  const { background, foreground } = isDisabled ? tones.muted : BUTTON_VARIANTS[variant];
+  const { background, foreground } = getButtonColors(variant, isDisabled);
 
   return (
     <Touchable

@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.card };
+  const selectedStyle = { backgroundColor: colors.surfaceSelected, boxShadow: shadows.card };
 
   return (
     <Row

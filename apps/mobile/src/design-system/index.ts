@@ -12,7 +12,7 @@ export { Icon, IconBadge, type IconName } from "./Icon";
 export { Column, Divider, Row } from "./layout";
 export { CheckMark, ListRow, RadioRow, RowGroup, SwitchRow } from "./ListRow";
 export { Figure, Metric, MetricRow } from "./Metric";
-export { HasTabBarContext, Screen, screenContentStyle, ScrollContent, useBottomInset } from "./Screen";
+export { HasTabBarContext, Screen, ScrollContent, useBottomInset } from "./Screen";
 export { SegmentedControl } from "./SegmentedControl";
 export { Sheet } from "./Sheet";
 export { Skeleton, SkeletonCards } from "./Skeleton";
@@ -32,6 +32,7 @@ export {
   type GradientName,
 } from "./tokens";
 export { Touchable } from "./Touchable";
-export { useColors } from "./useColors";
+export { ColorsProvider, useColors } from "./useColors";
 export { useDisclosure } from "./useDisclosure";
+export { useIsCompact } from "./useIsCompact";
 export { VirtualList } from "./VirtualList";

@@ -20,6 +20,7 @@ const COLOR_PAIRS = [
     TEXT_COLORS.map((foreground) => ({ foreground, background })),
   ),
   ...Object.values(tones).filter((tone) => tone !== tones.onGradient),
+  { foreground: "text", background: "surfaceSelected" },
   { foreground: "onPrimary", background: "primary" },
   { foreground: "onError", background: "error" },
   { foreground: "onAccent", background: "accent" },

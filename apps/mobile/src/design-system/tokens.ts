@@ -2,8 +2,10 @@ import type { TextStyle } from "react-native";
 
 export const lightColors = {
   background: "#F8F5EE",
+  backgroundTransparent: "#F8F5EE00",
   surface: "#FFFFFF",
   surfaceVariant: "#F0EBDF",
+  surfaceSelected: "#FFFFFF",
   divider: "#E4DECF",
   text: "#1C2430",
   textSecondary: "#556070",
@@ -45,8 +47,10 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   ...lightColors,
   background: "#12161D",
+  backgroundTransparent: "#12161D00",
   surface: "#1C222C",
   surfaceVariant: "#272F3B",
+  surfaceSelected: "#414C5E",
   divider: "#313A47",
   text: "#F0ECE2",
   textSecondary: "#A9B2C0",
@@ -70,7 +74,12 @@ export const darkColors: Colors = {
   mapRoad: "#46546E",
 };
 
-/** Background and foreground pairs for chips, banners and badges. */
+export interface ColorPair {
+  background: ColorName;
+  foreground: ColorName;
+}
+
+/** The colors of chips, banners and badges. */
 export const tones = {
   neutral: { background: "surfaceVariant", foreground: "text" },
   muted: { background: "surfaceVariant", foreground: "textSecondary" },
@@ -80,7 +89,7 @@ export const tones = {
   error: { background: "errorContainer", foreground: "error" },
   alert: { background: "alert", foreground: "onAlert" },
   onGradient: { background: "gradientShade", foreground: "onGradient" },
-} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+} satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof tones;
 
@@ -127,8 +136,8 @@ export const typography = {
     letterSpacing: -0.5,
     fontVariant: ["tabular-nums"],
   },
-  body: { fontFamily: "Inter_400Regular", fontSize: 16, lineHeight: 22 },
-  bodyStrong: { fontFamily: "Inter_600SemiBold", fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: "Inter_400Regular", fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
+  bodyStrong: { fontFamily: "Inter_600SemiBold", fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
   caption: { fontFamily: "Inter_400Regular", fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: "Inter_600SemiBold", fontSize: 13, lineHeight: 18 },
   label: { fontFamily: "Inter_600SemiBold", fontSize: 11, lineHeight: 14 },

@@ -1,5 +1,5 @@
-import { formatCount } from "./text";
 import { DAY_MS, getDurationMs, HOUR_MS, MINUTE_MS, type Instant } from "../time/instant";
+import { formatCount } from "./text";
 
 /** "45m", "2h" or "19h 35m", rounded up to the minute. */
 export function formatDuration(durationMs: number): string {

@@ -1,5 +1,5 @@
-import { createFormatter } from "./formatter";
 import { getAirport } from "../geo/airports";
+import { createFormatter } from "./formatter";
 
 const metric = createFormatter({ units: "C", distanceUnit: "km", uses24HourClock: true });
 const imperial = createFormatter({ units: "F", distanceUnit: "mi", uses24HourClock: false });

@@ -1,7 +1,7 @@
-import { formatInZone, formatWeekdayAndDate, isSameLocalDay } from "./dates";
-import { formatZoneAbbreviation } from "./zoneAbbreviation";
 import type { Airport } from "../geo/airports";
 import type { Instant } from "../time/instant";
+import { formatInZone, formatWeekdayAndDate, isSameLocalDay } from "./dates";
+import { formatZoneAbbreviation } from "./zoneAbbreviation";
 
 const KM_PER_MILE = 1.609344;
 

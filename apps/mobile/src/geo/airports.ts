@@ -1,5 +1,5 @@
-import type { Coordinates } from "./distance";
 import airportData from "../../assets/data/airports.json";
+import type { Coordinates } from "./distance";
 
 export interface City extends Coordinates {
   id: string;

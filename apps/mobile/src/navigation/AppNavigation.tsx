@@ -4,11 +4,11 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
 import { useColors } from "../design-system";
+import { AlarmOverlay } from "../features/alarms/AlarmOverlay";
+import { useServices } from "../platform/services";
 import { openLink } from "./openLink";
 import { RootNavigator } from "./RootNavigator";
 import type { RootParams } from "./routeParams";
-import { AlarmOverlay } from "../features/alarms/AlarmOverlay";
-import { useServices } from "../platform/services";
 
 function useNavigationTheme(): Theme {
   const { primary, background, text, divider, error } = useColors();

@@ -3,8 +3,6 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { IconButton, typography } from "../design-system";
-import type { RootParams } from "./routeParams";
-import { TabNavigator } from "./TabNavigator";
 import { PrivacyScreen } from "../features/account/PrivacyScreen";
 import { useSession } from "../features/account/sessionStore";
 import { SignInScreen } from "../features/account/SignInScreen";
@@ -25,6 +23,8 @@ import { SubscriptionScreen } from "../features/subscription/SubscriptionScreen"
 import { LayoverScreen } from "../features/trips/LayoverScreen";
 import { TripPackingScreen } from "../features/trips/TripPackingScreen";
 import { TripScreen } from "../features/trips/TripScreen";
+import type { RootParams } from "./routeParams";
+import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -97,12 +97,7 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
       )}
 
-      <Stack.Screen
-        navigationKey={`${isSignedIn} ${isEntitled}`}
-        name="Privacy"
-        component={PrivacyScreen}
-        options={{ title: "What leaves your phone" }}
-      />
+      <Stack.Screen navigationKey={`${isSignedIn} ${isEntitled}`} name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,8 +2,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { HasTabBarContext } from "../design-system";
-import type { TabParams } from "./routeParams";
-import { TabBar } from "./TabBar";
 import { BriefingScreen } from "../features/briefing/BriefingScreen";
 import { RoomListScreen } from "../features/chat/RoomListScreen";
 import { PicksScreen } from "../features/picks/PicksScreen";
@@ -11,6 +9,8 @@ import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { useIsEntitled } from "../features/subscription/entitlementStore";
 import { PaywallScreen } from "../features/subscription/PaywallScreen";
 import { TripsScreen } from "../features/trips/TripsScreen";
+import type { TabParams } from "./routeParams";
+import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
 

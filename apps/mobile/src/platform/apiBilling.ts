@@ -1,6 +1,6 @@
-import type { Billing, Entitlement } from "./interfaces";
 import { getResponseBody, type ApiClient } from "../api/client";
 import type { Schemas } from "../api/types";
+import type { Billing, Entitlement } from "./interfaces";
 
 function toEntitlement({ expiresAt }: Schemas["Subscription"]): Entitlement {
   return expiresAt ? { status: "active", expiresAt } : { status: "inactive" };

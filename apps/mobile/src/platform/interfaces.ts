@@ -45,7 +45,7 @@ export interface SecureStorage {
   clear(): Promise<void>;
 }
 
-export interface SystemSettings {
+interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
 

@@ -1,9 +1,9 @@
 import { createContext, use } from "react";
 
-import type { Adapters, Billing } from "./interfaces";
 import type { RoomConnection, RoomListeners } from "../api/chatSocket";
 import type { ApiClient } from "../api/client";
 import type { QueryCache } from "../api/queryCache";
+import type { Adapters, Billing } from "./interfaces";
 
 /** The adapters and the clients built on them. */
 export interface Clients extends Adapters, QueryCache {

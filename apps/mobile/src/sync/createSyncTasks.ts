@@ -1,13 +1,13 @@
 import { DateTime } from "luxon";
 
-import { deleteOrphanedEdits } from "./deleteOrphanedEdits";
-import { exchangeServerData } from "./exchangeServerData";
-import { updateNotifications } from "./updateNotifications";
 import { loadSession } from "../features/account/sessionStore";
 import { readCalendar } from "../features/schedule/readCalendar";
 import type { Clients, SyncTasks } from "../platform/services";
 import { createSerialTask } from "../storage/createSerialTask";
 import { areStoresLoaded, loadStores, saveStores, useStorageStatus } from "../storage/persistedStore";
+import { deleteOrphanedEdits } from "./deleteOrphanedEdits";
+import { exchangeServerData } from "./exchangeServerData";
+import { updateNotifications } from "./updateNotifications";
 
 async function loadStoredData({ secureStorage, restoreQueries }: Clients): Promise<boolean> {
   if (!(await loadStores())) return false;

@@ -1,7 +1,7 @@
-import { planNotifications } from "./planNotifications";
 import { buildAlarm, buildTrip, buildWeather, parseInstant } from "../../test/builders";
 import { START_TIME } from "../../test/clock";
 import { addMillis, DAY_MS } from "../time/instant";
+import { planNotifications } from "./planNotifications";
 
 const PROFILE = {
   units: "F",

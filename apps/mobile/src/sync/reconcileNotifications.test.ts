@@ -1,6 +1,6 @@
-import { reconcileNotifications } from "./reconcileNotifications";
 import { parseInstant } from "../../test/builders";
 import { START_TIME } from "../../test/clock";
+import { reconcileNotifications } from "./reconcileNotifications";
 
 const NOW = parseInstant(START_TIME);
 const REQUEST = { id: "a", fireAt: "2027-02-09T00:00:00Z", title: "Title", body: "Body" };

@@ -1,8 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
-import { handleAlarmResponse, runBackgroundSync } from "./backgroundTasks";
 import type { Services } from "../platform/services";
+import { handleAlarmResponse, runBackgroundSync } from "./backgroundTasks";
 
 const SYNC_TASK_NAME = "sync-schedule";
 const MIN_SYNC_INTERVAL_MINUTES = 15;

@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { handleAlarmResponse, runBackgroundSync } from "./backgroundTasks";
 import { setNow } from "../../test/clock";
 import { renderOnboardedApp, resumeApp } from "../../test/renderApp";
 import { FIRE_AT, renderWithAlarm } from "../../test/renderWithAlarm";
 import { buildSampleTripEvents } from "../../test/sampleTrip";
 import { updateProfile } from "../features/profile/profileStore";
 import { useScheduleStore } from "../features/schedule/scheduleStore";
+import { handleAlarmResponse, runBackgroundSync } from "./backgroundTasks";
 
 it("restores an alarm that the system has lost at launch", async () => {
   const { devStore, restartApp, listAlarmTimes } = await renderWithAlarm();

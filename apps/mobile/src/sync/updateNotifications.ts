@@ -1,8 +1,6 @@
 import type { DateTime } from "luxon";
 import { shallow } from "zustand/shallow";
 
-import { planNotifications } from "./planNotifications";
-import { reconcileNotifications } from "./reconcileNotifications";
 import { getSessionToken } from "../features/account/sessionStore";
 import type { Alarm } from "../features/alarms/alarm";
 import { useAlarmStore } from "../features/alarms/alarmStore";
@@ -16,6 +14,8 @@ import { isEntitled, useEntitlementStore } from "../features/subscription/entitl
 import { getCachedWeather } from "../features/weather/weatherQuery";
 import type { Clients } from "../platform/services";
 import { isBefore } from "../time/instant";
+import { planNotifications } from "./planNotifications";
+import { reconcileNotifications } from "./reconcileNotifications";
 
 function updateStoredAlarms(now: DateTime<true>): Alarm[] {
   const { schedule, homeAirports } = useScheduleStore.getState();

@@ -1,15 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
-import { signIn, switchAccount } from "./accountActions";
-import { LegalLinks } from "./LegalLinks";
-import { useSession } from "./sessionStore";
 import { hasErrorCode } from "../../api/client";
 import { ERROR_MESSAGES, ErrorBanner } from "../../api/ErrorBanner";
 import { Banner, Button, ConfirmSheet, HeroScrollContent, ListRow, Column, BrandHero } from "../../design-system";
 import type { IdentityCredential } from "../../platform/interfaces";
 import { useServices } from "../../platform/services";
 import { SetAlarmsCard } from "../alarms/SetAlarmsCard";
+import { signIn, switchAccount } from "./accountActions";
+import { LegalLinks } from "./LegalLinks";
+import { useSession } from "./sessionStore";
 
 export function SignInScreen(): ReactElement {
   const services = useServices();

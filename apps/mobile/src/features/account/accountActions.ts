@@ -1,4 +1,3 @@
-import { endSession, startSession } from "./sessionStore";
 import { getResponseBody } from "../../api/client";
 import type { IdentityCredential } from "../../platform/interfaces";
 import type { Services } from "../../platform/services";
@@ -6,6 +5,7 @@ import { createRandomId } from "../../storage/ids";
 import { resetStores } from "../../storage/persistedStore";
 import { deleteDelayWatches } from "../delays/syncDelayWatches";
 import { getProfile, updateProfile } from "../profile/profileStore";
+import { endSession, startSession } from "./sessionStore";
 
 function createCrewId(): string {
   return `crew_${createRandomId(10)}`;

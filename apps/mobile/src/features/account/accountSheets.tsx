@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { deleteAccount, signOut } from "./accountActions";
-import { endSession } from "./sessionStore";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import { Banner, ConfirmSheet, Text } from "../../design-system";
 import { useServices } from "../../platform/services";
+import { deleteAccount, signOut } from "./accountActions";
+import { endSession } from "./sessionStore";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();

@@ -4,7 +4,7 @@ import type { SessionErrorCode } from "../../api/client";
 import type { SecureStorage } from "../../platform/interfaces";
 import { getProfile } from "../profile/profileStore";
 
-export const SESSION_TOKEN_KEY = "sessionToken";
+const SESSION_TOKEN_KEY = "sessionToken";
 
 interface SessionState {
   sessionToken: string | null;

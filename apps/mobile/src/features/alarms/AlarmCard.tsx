@@ -1,10 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { isAlarmActive, type Alarm } from "./alarm";
-import { AlarmSheet } from "./AlarmSheet";
-import { useAlarms } from "./alarmStore";
-import type { AlarmTarget } from "./alarmTargets";
-import { describeClockChange } from "./describeClockChange";
 import { Button, Card, Chip, MetricRow, Row, StatusLine, TextButton, useDisclosure } from "../../design-system";
 import { formatTimeUntil } from "../../format/durations";
 import { addMillis, HOUR_MS, isBefore, type Instant } from "../../time/instant";
@@ -12,6 +7,11 @@ import { NotificationAccessBanner } from "../notifications/NotificationAccessBan
 import { useCanAlarmsRing } from "../notifications/notificationStatus";
 import { useFormatter } from "../profile/profileStore";
 import { TimeMetric } from "../schedule/TimeMetric";
+import { isAlarmActive, type Alarm } from "./alarm";
+import { AlarmSheet } from "./AlarmSheet";
+import { useAlarms } from "./alarmStore";
+import type { AlarmTarget } from "./alarmTargets";
+import { describeClockChange } from "./describeClockChange";
 
 const SLEEP_DURATION_MS = 8 * HOUR_MS;
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
+import { Banner, useDisclosure, type Action } from "../../design-system";
+import { addMillis, getDurationMs, type Instant } from "../../time/instant";
+import { useFormatter } from "../profile/profileStore";
+import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
 import { listAlarmNotices, type AlarmNotice } from "./alarmNotices";
 import { saveAlarm, useAlarms } from "./alarmStore";
 import { indexAlarmTargets } from "./alarmTargets";
 import { CancelAlarmSheet } from "./CancelAlarmSheet";
 import { SetAlarmsCard } from "./SetAlarmsCard";
-import { Banner, useDisclosure, type Action } from "../../design-system";
-import { addMillis, getDurationMs, type Instant } from "../../time/instant";
-import { useFormatter } from "../profile/profileStore";
-import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
 
 /** Asks about alarms that the schedule has changed under, and lists those that no trip shows. */
 export function AlarmNoticeList({ now }: { now: Instant }): ReactElement {

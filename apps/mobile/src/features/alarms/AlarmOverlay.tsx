@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
-import { isAlarmRinging, listActiveAlarms } from "./alarm";
-import { useAlarms } from "./alarmStore";
-import { RingingScreen } from "./RingingScreen";
 import { Column } from "../../design-system";
 import { getDurationMs, MINUTE_MS } from "../../time/instant";
 import { useNow } from "../../time/useNow";
+import { isAlarmRinging, listActiveAlarms } from "./alarm";
+import { useAlarms } from "./alarmStore";
+import { RingingScreen } from "./RingingScreen";
 
 /** Covers the whole app while an alarm rings. It is outside the navigator, so it needs no session or entitlement. */
 export function AlarmOverlay({ children }: { children: ReactNode }): ReactElement {

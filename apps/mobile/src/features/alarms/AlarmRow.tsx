@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { AlarmSheet } from "./AlarmSheet";
-import { useSetAlarm } from "./alarmStore";
-import type { AlarmTarget } from "./alarmTargets";
 import { ListRow, useDisclosure } from "../../design-system";
 import { formatTimeUntil } from "../../format/durations";
 import type { Instant } from "../../time/instant";
 import { useFormatter } from "../profile/profileStore";
+import { AlarmSheet } from "./AlarmSheet";
+import { useSetAlarm } from "./alarmStore";
+import type { AlarmTarget } from "./alarmTargets";
 
 /** Sets the alarm for a duty that starts from home. */
 export function AlarmRow({ target, now }: { target: AlarmTarget; now: Instant }): ReactElement {

@@ -1,12 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 
-import { createAlarm, isAlarmActive, type Alarm } from "./alarm";
-import { saveAlarm, saveVanOffset, useAlarms, useAlarmStore } from "./alarmStore";
-import type { AlarmTarget } from "./alarmTargets";
-import { CancelAlarmSheet } from "./CancelAlarmSheet";
-import { describeClockChange } from "./describeClockChange";
-import { resolveVanTime, suggestVanMinuteOfDay, validateAlarmTimes } from "./vanTime";
 import {
   Banner,
   Button,
@@ -30,6 +24,12 @@ import { useLayoverHotel } from "../hotels/hotelStore";
 import { NotificationAccessBanner } from "../notifications/NotificationAccessBanner";
 import { useHasAlarmAccess } from "../notifications/notificationStatus";
 import { SETTING_RANGES, useFormatter, useProfile } from "../profile/profileStore";
+import { createAlarm, isAlarmActive, type Alarm } from "./alarm";
+import { saveAlarm, saveVanOffset, useAlarms, useAlarmStore } from "./alarmStore";
+import type { AlarmTarget } from "./alarmTargets";
+import { CancelAlarmSheet } from "./CancelAlarmSheet";
+import { describeClockChange } from "./describeClockChange";
+import { resolveVanTime, suggestVanMinuteOfDay, validateAlarmTimes } from "./vanTime";
 
 /** A longer gap between van and report suggests a mistake, such as PM for AM. */
 const MAX_USUAL_VAN_OFFSET_MS = 4 * HOUR_MS;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import type { Alarm } from "./alarm";
-import { deleteAlarm } from "./alarmStore";
 import { ConfirmSheet, playSelectionHaptic } from "../../design-system";
 import { formatWeekdayAndDate } from "../../format/dates";
 import { useFormatter } from "../profile/profileStore";
+import type { Alarm } from "./alarm";
+import { deleteAlarm } from "./alarmStore";
 
 interface CancelAlarmSheetProps {
   alarm: Alarm;

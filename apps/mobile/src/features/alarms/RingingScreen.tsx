@@ -3,9 +3,6 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { formatSnoozeLabel, type Alarm } from "./alarm";
-import { applyAlarmResponse } from "./alarmStore";
-import { indexAlarmTargets } from "./alarmTargets";
 import {
   Button,
   Column,
@@ -31,6 +28,9 @@ import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
 import { getConditionStyle } from "../weather/conditions";
 import { findNearestSample } from "../weather/samples";
 import { getCachedWeather } from "../weather/weatherQuery";
+import { formatSnoozeLabel, type Alarm } from "./alarm";
+import { applyAlarmResponse } from "./alarmStore";
+import { indexAlarmTargets } from "./alarmTargets";
 
 export function RingingScreen({ alarm, now }: { alarm: Alarm; now: Instant }): ReactElement {
   const { formatTime } = useFormatter();
@@ -77,7 +77,7 @@ export function RingingScreen({ alarm, now }: { alarm: Alarm; now: Instant }): R
       />
       <Button
         label="I'm up"
-        variant="onGradient"
+        variant={snoozeLabel ? "onGradient" : "accent"}
         onPress={() => respondToAlarm("dismiss")}
         style={styles.dismissButton}
       />

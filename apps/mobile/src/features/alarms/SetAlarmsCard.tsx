@@ -1,8 +1,5 @@
 import type { ReactElement } from "react";
 
-import { listActiveAlarms, type Alarm } from "./alarm";
-import { useAlarms } from "./alarmStore";
-import { CancelAlarmSheet } from "./CancelAlarmSheet";
 import { ListRow, RowGroup, TextButton, useDisclosure } from "../../design-system";
 import { formatWeekdayAndDate } from "../../format/dates";
 import { joinParts } from "../../format/text";
@@ -10,6 +7,9 @@ import { getAirportCity } from "../../geo/airports";
 import { useNow } from "../../time/useNow";
 import { useCanAlarmsRing } from "../notifications/notificationStatus";
 import { useFormatter } from "../profile/profileStore";
+import { listActiveAlarms, type Alarm } from "./alarm";
+import { useAlarms } from "./alarmStore";
+import { CancelAlarmSheet } from "./CancelAlarmSheet";
 
 /** Lists active alarms, so that they can be cancelled where their own screens cannot be reached. */
 export function SetAlarmsCard({ filter = () => true }: { filter?: (alarm: Alarm) => boolean }): ReactElement | null {

@@ -1,9 +1,9 @@
-import { listActiveAlarms, type Alarm } from "./alarm";
-import type { AlarmTarget } from "./alarmTargets";
 import { formatWeekday } from "../../format/dates";
 import type { Formatter } from "../../format/formatter";
 import { getAirportCity } from "../../geo/airports";
 import { isBefore, type Instant } from "../../time/instant";
+import { listActiveAlarms, type Alarm } from "./alarm";
+import type { AlarmTarget } from "./alarmTargets";
 
 /** A schedule change that affects an alarm and that the user has not answered. */
 export type AlarmNotice = { key: string; alarm: Alarm; title: string; message: string } & (

@@ -1,6 +1,12 @@
 import { DateTime } from "luxon";
 import { z } from "zod";
 
+import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
+import type { AlarmResponse } from "../../platform/interfaces";
+import { createPersistedStore } from "../../storage/persistedStore";
+import { addMillis, type Instant } from "../../time/instant";
+import { useCanAlarmsRing } from "../notifications/notificationStatus";
+import { getProfile } from "../profile/profileStore";
 import {
   alarmSchema,
   createAlarm,
@@ -10,12 +16,6 @@ import {
   snoozeAlarm,
   type Alarm,
 } from "./alarm";
-import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
-import type { AlarmResponse } from "../../platform/interfaces";
-import { createPersistedStore } from "../../storage/persistedStore";
-import { addMillis, type Instant } from "../../time/instant";
-import { useCanAlarmsRing } from "../notifications/notificationStatus";
-import { getProfile } from "../profile/profileStore";
 
 export const TEST_ALARM_DELAY_SECONDS = 10;
 

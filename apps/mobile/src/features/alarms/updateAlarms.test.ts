@@ -1,7 +1,7 @@
-import { indexAlarmTargets } from "./alarmTargets";
-import { updateAlarms } from "./updateAlarms";
 import { buildAlarm, buildTrip, parseInstant } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
+import { indexAlarmTargets } from "./alarmTargets";
+import { updateAlarms } from "./updateAlarms";
 
 function toDenverInstant(time) {
   return new Date(`2027-02-10T${time}-07:00`).toISOString().replace(".000", "");

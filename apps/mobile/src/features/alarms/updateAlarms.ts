@@ -1,8 +1,5 @@
 import type { DateTime } from "luxon";
 
-import { IMMEDIATE_RING_DELAY_MS, isAlarmActive, type Alarm } from "./alarm";
-import type { AlarmTarget } from "./alarmTargets";
-import { DEFAULT_VAN_OFFSET_MS } from "./vanTime";
 import { getAirport } from "../../geo/airports";
 import {
   addMillis,
@@ -14,6 +11,9 @@ import {
   toIsoString,
   toMillis,
 } from "../../time/instant";
+import { IMMEDIATE_RING_DELAY_MS, isAlarmActive, type Alarm } from "./alarm";
+import type { AlarmTarget } from "./alarmTargets";
+import { DEFAULT_VAN_OFFSET_MS } from "./vanTime";
 
 const ALARM_RETENTION_MS = DAY_MS;
 const MAX_REATTACH_DISTANCE_MS = 12 * HOUR_MS;

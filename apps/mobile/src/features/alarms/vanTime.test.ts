@@ -1,7 +1,7 @@
-import { describeClockChange } from "./describeClockChange";
-import { resolveVanTime, suggestVanMinuteOfDay, validateAlarmTimes } from "./vanTime";
 import { buildLeg } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
+import { describeClockChange } from "./describeClockChange";
+import { resolveVanTime, suggestVanMinuteOfDay, validateAlarmTimes } from "./vanTime";
 
 const DENVER_TARGET = {
   airport: "DEN",

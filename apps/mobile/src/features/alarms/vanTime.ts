@@ -1,7 +1,7 @@
-import type { AlarmTarget } from "./alarmTargets";
 import { getAirport } from "../../geo/airports";
 import { addMillis, isBefore, MINUTE_MS, toIsoString, toMillis, type Instant } from "../../time/instant";
 import { getLocalEpochDay, getLocalMinuteOfDay, resolveLocalTime } from "../../time/wallClock";
+import type { AlarmTarget } from "./alarmTargets";
 
 /** How long before report the van is assumed to leave when nothing else is known. */
 export const DEFAULT_VAN_OFFSET_MS = 45 * MINUTE_MS;

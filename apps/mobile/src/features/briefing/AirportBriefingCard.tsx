@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import type { AirportBriefing, Movement } from "./buildBriefing";
 import { Card, Column, Row, Skeleton, spacing, Text } from "../../design-system";
 import { capitalizeText } from "../../format/text";
 import { getAirport, getAirportCity } from "../../geo/airports";
@@ -9,6 +8,7 @@ import { useFormatter } from "../profile/profileStore";
 import { getConditionStyle } from "../weather/conditions";
 import { hasTemperature, isWeatherStale, type AirportWeather } from "../weather/samples";
 import { WeatherIcon } from "../weather/WeatherIcon";
+import type { AirportBriefing, Movement } from "./buildBriefing";
 
 interface AirportBriefingCardProps {
   briefing: AirportBriefing;

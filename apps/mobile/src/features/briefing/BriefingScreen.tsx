@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AirportBriefingCard } from "./AirportBriefingCard";
-import { buildBriefing } from "./buildBriefing";
 import { Chip, EmptyState, RetryLine, Screen, ScrollContent } from "../../design-system";
 import { formatDate, formatWeekdayAndDate } from "../../format/dates";
 import { formatTimeUntil } from "../../format/durations";
@@ -19,6 +17,8 @@ import { getForecastAvailabilityTime } from "../weather/layoverForecast";
 import { isWeatherStale } from "../weather/samples";
 import { WeatherFooter } from "../weather/WeatherFooter";
 import { useWeather } from "../weather/weatherQuery";
+import { AirportBriefingCard } from "./AirportBriefingCard";
+import { buildBriefing } from "./buildBriefing";
 
 export function BriefingScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
-import { buildBriefing } from "./buildBriefing";
 import { buildLeg, buildWeather } from "../../../test/builders";
 import { listUpcomingDuties } from "../schedule/duties";
+import { buildBriefing } from "./buildBriefing";
 
 function getDeparture(weatherOptions, from = "ATL") {
   return buildBriefing({ legs: [buildLeg({ from })] }, { [from]: buildWeather(weatherOptions) })[0].movements[0];
@@ -10,7 +10,7 @@ it.each([
   [{ condition: "thunderstorms" }, ["Thunderstorms in the area."]],
   [{ condition: "freezing_rain" }, ["Freezing precipitation."]],
   [{ condition: "snow" }, ["Snow: allow for deicing."]],
-  [{ visibilityM: 820 }, ["Low visibility, 0.5 SM."]],
+  [{ visibilityM: 820 }, ["Low visibility, 0.5\u00a0SM."]],
   [{ gustKt: 25 }, ["Gusts to 25 kt."]],
   [{ gustKt: 24.9, visibilityM: 4900, condition: "rain" }, []],
   [{ gustKt: null, visibilityM: null, condition: null }, []],
@@ -19,7 +19,9 @@ it.each([
 });
 
 it("gives visibility in meters outside North America", () => {
-  expect(getDeparture({ getSample: () => ({ visibilityM: 820 }) }, "FRA").hazards).toEqual(["Low visibility, 800 m."]);
+  expect(getDeparture({ getSample: () => ({ visibilityM: 820 }) }, "FRA").hazards).toEqual([
+    "Low visibility, 800\u00a0m.",
+  ]);
 });
 
 it.each([

@@ -41,8 +41,8 @@ export interface AirportBriefing {
 function formatVisibility(visibilityM: number, airport: string): string {
   const usesMiles = ["US", "CA"].includes(getAirportCity(airport).country);
   return usesMiles
-    ? `${Math.floor((visibilityM / METERS_PER_MILE) * 10) / 10} SM`
-    : `${Math.floor(visibilityM / 50) * 50} m`;
+    ? `${Math.floor((visibilityM / METERS_PER_MILE) * 10) / 10}\u00a0SM`
+    : `${Math.floor(visibilityM / 50) * 50}\u00a0m`;
 }
 
 function listHazards({ condition, visibilityM, gustKt }: WeatherSample, airport: string): string[] {

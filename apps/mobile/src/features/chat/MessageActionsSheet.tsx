@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 
-import { removeFromOutbox } from "./outboxStore";
-import type { RoomMessage } from "./useRoom";
 import { copyText, ListRow, RowGroup, Sheet, Text } from "../../design-system";
 import { blockCrewId } from "../moderation/moderationStore";
 import { ReportSheet } from "../moderation/ReportSheet";
+import { removeFromOutbox } from "./outboxStore";
+import type { RoomMessage } from "./useRoom";
 
 interface MessageActionsSheetProps {
   message: RoomMessage;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { RoomMessage } from "./useRoom";
 import { Column, Icon, radii, Row, sizes, spacing, Text, TextButton, Touchable, useColors } from "../../design-system";
 import { joinParts } from "../../format/text";
 import { useFormatter } from "../profile/profileStore";
+import type { RoomMessage } from "./useRoom";
 
 interface MessageBubbleProps {
   message: RoomMessage;

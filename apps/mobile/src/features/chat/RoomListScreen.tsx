@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { listRooms, type Room } from "./rooms";
 import {
   Chip,
   Column,
@@ -19,6 +18,7 @@ import { useNow } from "../../time/useNow";
 import { formatTripDates } from "../schedule/formatTrip";
 import { useTrips } from "../schedule/scheduleStore";
 import { listUpcomingLayovers } from "../schedule/tripQueries";
+import { listRooms, type Room } from "./rooms";
 
 export function RoomListScreen(): ReactElement {
   const navigation = useNavigation();

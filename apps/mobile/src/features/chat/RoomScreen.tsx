@@ -2,10 +2,6 @@ import { useState, type ReactElement } from "react";
 import { FlatList, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
-import { Composer } from "./Composer";
-import { MessageActionsSheet } from "./MessageActionsSheet";
-import { MessageBubble } from "./MessageBubble";
-import { useRoom, type RoomMessage, type RoomState } from "./useRoom";
 import {
   Chip,
   Column,
@@ -22,6 +18,10 @@ import { formatEpochDay, formatWeekdayAndDate, isSameLocalDay } from "../../form
 import { getAirport, getAirportCity } from "../../geo/airports";
 import type { RootParams, ScreenProps } from "../../navigation/routeParams";
 import { useNow } from "../../time/useNow";
+import { Composer } from "./Composer";
+import { MessageActionsSheet } from "./MessageActionsSheet";
+import { MessageBubble } from "./MessageBubble";
+import { useRoom, type RoomMessage, type RoomState } from "./useRoom";
 
 export function RoomTitle({ airport, epochDay }: RootParams["Room"]): ReactElement {
   return (

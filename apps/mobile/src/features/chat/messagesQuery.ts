@@ -1,9 +1,9 @@
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
-import type { ChatMessage } from "./outboxStore";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import { buildPagedQuery, type PagedQueryOptions } from "../../api/pagination";
 import type { Schemas } from "../../api/types";
+import type { ChatMessage } from "./outboxStore";
 
 type MessagePage = Schemas["MessagePage"];
 

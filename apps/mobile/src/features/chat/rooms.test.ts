@@ -1,6 +1,6 @@
-import { listRooms } from "./rooms";
 import { buildLayover } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
+import { listRooms } from "./rooms";
 
 const TOKYO_LAYOVER = buildLayover({ airport: "NRT", startAt: "2027-02-27T16:00:00Z", endAt: "2027-03-01T18:00:00Z" });
 

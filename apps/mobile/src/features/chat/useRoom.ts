@@ -2,9 +2,6 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState } from "react";
 
-import { buildMessagesQuery } from "./messagesQuery";
-import { addToOutbox, removeFromOutbox, useOutboxStore, type ChatMessage } from "./outboxStore";
-import { useRoomConnection, type ConnectionState } from "./useRoomConnection";
 import type { RoomConnection } from "../../api/chatSocket";
 import { ApiError } from "../../api/client";
 import { ERROR_MESSAGES } from "../../api/ErrorBanner";
@@ -13,6 +10,9 @@ import { useServices } from "../../platform/services";
 import { toIsoString } from "../../time/instant";
 import { useVisibleItems } from "../moderation/moderationStore";
 import { useProfile } from "../profile/profileStore";
+import { buildMessagesQuery } from "./messagesQuery";
+import { addToOutbox, removeFromOutbox, useOutboxStore, type ChatMessage } from "./outboxStore";
+import { useRoomConnection, type ConnectionState } from "./useRoomConnection";
 
 export type RoomMessage = ChatMessage & { isOwn: boolean; delivery: "sent" | "sending" | "failed" };
 
@@ -56,7 +56,7 @@ export function useRoom(roomId: string): RoomState {
       await getConnection().sendMessage({ id, roomId, text });
       removeFromOutbox([id]);
     } catch (error) {
-      if (error instanceof ApiError) showToast(ERROR_MESSAGES[error.code]);
+      if (error instanceof ApiError && error.code !== "network_error") showToast(ERROR_MESSAGES[error.code]);
     }
     setSendingIds((ids) => ids.filter((other) => other !== id));
   }

@@ -1,9 +1,9 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { addCachedMessage, refetchMessages, removeCachedMessage } from "./messagesQuery";
 import type { RoomConnection } from "../../api/chatSocket";
 import { useServices } from "../../platform/services";
+import { addCachedMessage, refetchMessages, removeCachedMessage } from "./messagesQuery";
 
 export type ConnectionState =
   { status: "connecting" } | { status: "reconnecting" } | { status: "connected"; connection: RoomConnection };

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { getCurrentPrograms, getDelayStatus, type DelayStatus } from "./delayStatus";
-import { describeProgram, describeProgramEffect } from "./describeDelay";
 import type { Schemas } from "../../api/types";
 import { Banner, RetryLine, StatusLine, Text } from "../../design-system";
 import { formatTimeSince } from "../../format/durations";
 import type { Instant } from "../../time/instant";
 import { useFormatter } from "../profile/profileStore";
 import { listDutyAirports, type Duty } from "../schedule/duties";
+import { getCurrentPrograms, getDelayStatus, type DelayStatus } from "./delayStatus";
+import { describeProgram, describeProgramEffect } from "./describeDelay";
 
 const PROGRAM_LABELS = { ground_stop: "Ground stop", ground_delay: "Ground delay" };
 

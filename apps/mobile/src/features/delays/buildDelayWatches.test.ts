@@ -1,8 +1,8 @@
-import { buildDelayWatches } from "./buildDelayWatches";
 import { buildLeg, buildTrip, parseInstant } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
 import { AIRPORTS } from "../../geo/airports";
 import { addMillis, getDurationMs, HOUR_MS } from "../../time/instant";
+import { buildDelayWatches } from "./buildDelayWatches";
 
 const NOW = parseInstant(START_TIME);
 

@@ -1,5 +1,5 @@
-import { getCurrentPrograms, getDelayStatus } from "./delayStatus";
 import { START_TIME } from "../../../test/clock";
+import { getCurrentPrograms, getDelayStatus } from "./delayStatus";
 
 it.each([
   ["ORD", [{ airport: "ORD" }], "active"],

@@ -1,10 +1,10 @@
-import type { DelayProgram } from "./delayStatus";
 import { formatDuration } from "../../format/durations";
 import type { Formatter } from "../../format/formatter";
 import { capitalizeText } from "../../format/text";
 import { getAirport } from "../../geo/airports";
 import { isBefore, MINUTE_MS, type Instant } from "../../time/instant";
 import type { Leg } from "../schedule/types";
+import type { DelayProgram } from "./delayStatus";
 
 /** "Low ceilings. Average delay 41m. Until 08:30 CST." */
 export function describeProgram(

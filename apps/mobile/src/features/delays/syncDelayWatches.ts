@@ -2,11 +2,11 @@ import type { DateTime } from "luxon";
 import { z } from "zod";
 import { shallow } from "zustand/shallow";
 
-import { buildDelayWatches } from "./buildDelayWatches";
 import type { Clients } from "../../platform/services";
 import { createPersistedStore } from "../../storage/persistedStore";
 import { getProfile } from "../profile/profileStore";
 import { getTrips } from "../schedule/scheduleStore";
+import { buildDelayWatches } from "./buildDelayWatches";
 
 const useDelayWatchStore = createPersistedStore({
   name: "delayWatches",

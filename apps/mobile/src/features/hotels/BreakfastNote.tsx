@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
-import { parseOpeningMinute } from "./parseOpeningMinute";
-import { useHotelView } from "./sharedHotels";
 import { StatusLine } from "../../design-system";
 import { getAirport } from "../../geo/airports";
 import { MINUTE_MS } from "../../time/instant";
 import { getLocalMinuteOfDay } from "../../time/wallClock";
 import { useFormatter } from "../profile/profileStore";
 import type { Layover } from "../schedule/types";
+import { parseOpeningMinute } from "./parseOpeningMinute";
+import { useHotelView } from "./sharedHotels";
 
 /** Warns when the hotel's breakfast has not opened by `vanAt`. */
 export function BreakfastNote({ layover, vanAt }: { layover: Layover; vanAt: string }): ReactElement | null {
@@ -19,7 +19,7 @@ export function BreakfastNote({ layover, vanAt }: { layover: Layover; vanAt: str
   return (
     <StatusLine
       icon="cafe-outline"
-      text={`Breakfast opens at ${formatTime(openingMinute * MINUTE_MS, "UTC")}, ${openingMinute === vanMinute ? "as" : "after"} your van leaves.`}
+      text={`Breakfast opens at ${formatTime(openingMinute * MINUTE_MS, "UTC")}, ${openingMinute === vanMinute ? "as the van leaves" : "after the van"}.`}
     />
   );
 }

@@ -47,7 +47,7 @@ it("keeps the Wi-Fi password only in secure storage", async () => {
 
   await saveHotelFields({ "Wi-Fi password": "tulip 42" });
 
-  await screen.findByText(/only on this phone/);
+  await screen.findByText(/this phone only/);
   expect(Object.values(devStore.getState().secrets)).toContain("tulip 42");
   expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain("tulip 42");
 });
@@ -143,5 +143,5 @@ it("says when breakfast opens after the van", async () => {
 
   await setDenverAlarm("06:30");
 
-  expect(await screen.findByText("Breakfast opens at 07:00, after your van leaves.")).toBeOnTheScreen();
+  expect(await screen.findByText("Breakfast opens at 07:00, after the van.")).toBeOnTheScreen();
 });

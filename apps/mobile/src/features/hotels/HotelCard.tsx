@@ -1,11 +1,5 @@
 import { useState, type ReactElement } from "react";
 
-import { DETAIL_FIELDS, DETAIL_LABELS, type HotelDetails } from "./hotelDetails";
-import { HotelSheet } from "./HotelSheet";
-import type { LayoverHotel } from "./hotelStore";
-import { useHotelView } from "./sharedHotels";
-import { ShareHotelSheet } from "./ShareHotelSheet";
-import { WifiRow } from "./WifiRow";
 import {
   Button,
   Card,
@@ -17,10 +11,8 @@ import {
   MetricRow,
   openUrl,
   RetryLine,
-  Row,
   StatusLine,
   Text,
-  TextButton,
 } from "../../design-system";
 import { formatTimeSince } from "../../format/durations";
 import { getAirportCity } from "../../geo/airports";
@@ -28,6 +20,12 @@ import { openInMaps } from "../../platform/openInMaps";
 import type { Instant } from "../../time/instant";
 import { ReportSheet } from "../moderation/ReportSheet";
 import type { Layover } from "../schedule/types";
+import { DETAIL_FIELDS, DETAIL_LABELS, type HotelDetails } from "./hotelDetails";
+import { HotelSheet } from "./HotelSheet";
+import type { LayoverHotel } from "./hotelStore";
+import { useHotelView } from "./sharedHotels";
+import { ShareHotelSheet } from "./ShareHotelSheet";
+import { WifiRow } from "./WifiRow";
 
 const HOURS_FIELDS = ["deskHours", "gymHours", "breakfastHours"] as const;
 const HOURS_COLUMN_WIDTH = 92;
@@ -74,9 +72,7 @@ export function HotelCard({ layover, now }: { layover: Layover; now: Instant }):
       )}
       {hotel && view.isError && <RetryLine text="Couldn't update crew's hotel details." onRetry={view.refetch} />}
       {hasUnsharedDetails && (
-        <Row>
-          <TextButton label="Share with crew" onPress={() => setOpenSheet("share")} />
-        </Row>
+        <Button label="Share with crew" icon="people" variant="secondary" onPress={() => setOpenSheet("share")} />
       )}
 
       {openSheet === "edit" && <HotelSheet layover={layover} view={view} onClose={closeSheet} />}

@@ -3,15 +3,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { Banner, Button, ChipButton, FormField, Row, Sheet, sizes, spacing, StatusLine } from "../../design-system";
+import { getAirport } from "../../geo/airports";
+import { useServices } from "../../platform/services";
+import type { Layover } from "../schedule/types";
 import { mergeHotelDetails, normalizeHotelName } from "./hotelDetails";
 import { useHotelStore } from "./hotelStore";
 import { hotelFormSchema, saveHotel, type HotelFormValues } from "./saveHotel";
 import type { HotelView } from "./sharedHotels";
 import { useWifiPassword } from "./WifiRow";
-import { Banner, Button, ChipButton, FormField, Row, Sheet, sizes, spacing, StatusLine } from "../../design-system";
-import { getAirport } from "../../geo/airports";
-import { useServices } from "../../platform/services";
-import type { Layover } from "../schedule/types";
 
 const MAX_SUGGESTION_COUNT = 4;
 const VERBATIM_INPUT_PROPS = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
@@ -81,7 +81,7 @@ function HotelForm({
         )
       }
     >
-      <StatusLine icon="lock-closed" text="Private until you choose to share." />
+      <StatusLine icon="lock-closed" text="Private until you share it. Crew's details fill what you leave empty." />
       <FormField control={control} name="name" label="Hotel name" autoCapitalize="words" />
       {suggestions.length > 0 && (
         <Row wrap style={{ columnGap: spacing.sm }}>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { DETAIL_FIELDS, DETAIL_LABELS, type HotelDetails } from "./hotelDetails";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import { useCityMutation } from "../../api/useCityMutation";
 import { Button, ListRow, RowGroup, Sheet, StatusLine, Text } from "../../design-system";
 import type { City } from "../../geo/airports";
 import { useCommunityRules } from "../moderation/CommunityRules";
+import { DETAIL_FIELDS, DETAIL_LABELS, type HotelDetails } from "./hotelDetails";
 
 interface ShareHotelSheetProps {
   city: City;

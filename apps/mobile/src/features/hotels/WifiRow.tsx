@@ -32,7 +32,7 @@ export function WifiRow({ wifiName, passwordKey }: { wifiName: string; passwordK
     <ListRow
       icon="wifi"
       title={title}
-      subtitle={isRevealed ? password : "•••••••• · only on this phone"}
+      subtitle={isRevealed ? password : "•••••• · this phone only"}
       accessory={
         <Row style={{ marginHorizontal: -8 }}>
           <IconButton

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { formatCalendarHotelName, normalizeHotelName } from "./hotelDetails";
 import { getAirport } from "../../geo/airports";
 import { createPersistedStore } from "../../storage/persistedStore";
 import type { Layover } from "../schedule/types";
+import { formatCalendarHotelName, normalizeHotelName } from "./hotelDetails";
 
 const hotelNoteSchema = z.object({
   cityId: z.string(),

@@ -1,12 +1,12 @@
 import { z } from "zod";
 
-import { normalizeHotelName } from "./hotelDetails";
-import { buildHotelKey, useHotelStore, type HotelNote } from "./hotelStore";
 import { buildTextSchema } from "../../api/textSchema";
 import { getAirport } from "../../geo/airports";
 import type { SecureStorage } from "../../platform/interfaces";
 import { createRandomId } from "../../storage/ids";
 import type { Layover } from "../schedule/types";
+import { normalizeHotelName } from "./hotelDetails";
+import { buildHotelKey, useHotelStore, type HotelNote } from "./hotelStore";
 
 export const hotelFormSchema = z.object({
   name: buildTextSchema(120).refine(normalizeHotelName, "Enter the hotel's name."),

@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryOptions } from "@tanstack/react-query";
 
-import { mergeHotelDetails, normalizeHotelName, type HotelDetails } from "./hotelDetails";
-import { useLayoverHotel, type LayoverHotel } from "./hotelStore";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import type { Schemas } from "../../api/types";
 import { getAirport } from "../../geo/airports";
 import { useServices } from "../../platform/services";
 import { useVisibleItems } from "../moderation/moderationStore";
 import type { Layover } from "../schedule/types";
+import { mergeHotelDetails, normalizeHotelName, type HotelDetails } from "./hotelDetails";
+import { useLayoverHotel, type LayoverHotel } from "./hotelStore";
 
 type SharedHotel = Schemas["SharedHotel"];
 

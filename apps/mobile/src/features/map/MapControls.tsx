@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { IconButton, sizes, spacing } from "../../design-system";
 import type { ZoomRange } from "./camera";
 import type { Box, Size } from "./geometry";
-import { IconButton, sizes, spacing } from "../../design-system";
 
 /** The width that the buttons and their margin take from the map's right edge. */
 export const CONTROLS_WIDTH = sizes.touchTarget + spacing.sm;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Text as SvgText } from "react-native-svg";
 
+import { typography, useColors, type ColorName } from "../../design-system";
 import { getBoxCenter, type Box } from "./geometry";
 import type { LabelVariant } from "./labelSize";
-import { typography, useColors, type ColorName } from "../../design-system";
 
 /** The height of Inter's capitals, as a fraction of the font size. */
 const CAP_HEIGHT = 0.73;

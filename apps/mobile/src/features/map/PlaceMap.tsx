@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
+import type { Coordinates } from "../../geo/distance";
 import type { ZoomRange } from "./camera";
 import { projectCoordinates } from "./mercator";
 import { PlaceOverlay } from "./PlaceOverlay";
 import { MIN_CITY_ZOOM } from "./tiles";
 import { VectorMap } from "./VectorMap";
-import type { Coordinates } from "../../geo/distance";
 
 /** The source data is too coarse to show beyond zoom 11. */
 const ZOOM_RANGE: ZoomRange = { min: MIN_CITY_ZOOM, max: 11 };

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { Circle, Ellipse, G, Path } from "react-native-svg";
 
+import { spacing, useColors } from "../../design-system";
+import { AIRPLANE_PATH } from "../../design-system/shapes";
+import type { Coordinates } from "../../geo/distance";
 import { convertToScreen, type Viewport } from "./camera";
 import { createBox, getBoxCenter, type Box, type Point } from "./geometry";
 import { estimateLabelSize } from "./labelSize";
 import { AIRPORT_ICON_WIDTH, layOutPlaceLabels, type PlaceLabel } from "./layOutPlaceLabels";
 import { MapLabel } from "./MapLabel";
 import { projectNear } from "./mercator";
-import { spacing, useColors } from "../../design-system";
-import { AIRPLANE_PATH } from "../../design-system/shapes";
-import type { Coordinates } from "../../geo/distance";
 
 /** The tip is at the origin. */
 const PIN_PATH = "M0 0 C-3 -7 -12 -13 -12 -22 A12 12 0 0 1 12 -22 C12 -13 3 -7 0 0 Z";

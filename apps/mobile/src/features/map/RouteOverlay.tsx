@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
+import { useColors } from "../../design-system";
+import { AIRPLANE_PATH } from "../../design-system/shapes";
 import { convertRouteToScreen, type Route } from "./buildRoute";
 import type { Viewport } from "./camera";
 import { getFlightProgress, type FlightPosition } from "./flightProgress";
 import { createBox, type Box, type Point } from "./geometry";
 import { layOutStopLabels } from "./layOutStopLabels";
 import { MapLabel } from "./MapLabel";
-import { useColors } from "../../design-system";
-import { AIRPLANE_PATH } from "../../design-system/shapes";
 
 const AIRPLANE_SIZE = 22;
 const AIRPLANE_PATH_LENGTH = 36;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { G, Path, Rect } from "react-native-svg";
 
+import { useColors, type ColorName } from "../../design-system";
 import { convertToScreen, getWorldSize, type Camera, type Viewport } from "./camera";
 import type { Size } from "./geometry";
 import { TILE_EXTENT, type LayerName } from "./tileFormat";
 import { loadTileGroups, MIN_CITY_ZOOM, type TileGroup } from "./tiles";
-import { useColors, type ColorName } from "../../design-system";
 
 const COASTLINE_WIDTH = 1.4;
 

@@ -4,6 +4,8 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg from "react-native-svg";
 
+import { useColors } from "../../design-system";
+import type { Coordinates } from "../../geo/distance";
 import { clampZoom, convertToWorld, getViewTransform, type Camera, type Viewport, type ZoomRange } from "./camera";
 import { createMapGesture } from "./createMapGesture";
 import type { Box, Size } from "./geometry";
@@ -11,8 +13,6 @@ import { getControlsBox, MapControls } from "./MapControls";
 import { unprojectPoint } from "./mercator";
 import { TileLayers } from "./TileLayers";
 import { useMapCamera } from "./useMapCamera";
-import { useColors } from "../../design-system";
-import type { Coordinates } from "../../geo/distance";
 
 /** An interactive map draws this multiple of its size, so that a gesture reveals map rather than background. */
 const INTERACTIVE_OVERSCAN_FACTOR = 2;

@@ -1,10 +1,10 @@
 import { geoInterpolate } from "d3-geo";
 
+import { findAirport } from "../../geo/airports";
+import { getDistanceKm, type Coordinates } from "../../geo/distance";
 import { convertToScreen, fitCamera, type Camera, type Viewport, type ZoomRange } from "./camera";
 import { getBoundingBox, type Point, type Size } from "./geometry";
 import { projectNear } from "./mercator";
-import { findAirport } from "../../geo/airports";
-import { getDistanceKm, type Coordinates } from "../../geo/distance";
 
 /** The maximum stays below the zoom at which city tiles load. */
 export const ROUTE_ZOOM_RANGE: ZoomRange = { min: -1, max: 7 };

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
+import { getAirportCity } from "../../geo/airports";
 import { containsBox, createBox, intersectsBox } from "./geometry";
 import { layOutPlaceLabels } from "./layOutPlaceLabels";
 import { layOutStopLabels } from "./layOutStopLabels";
 import { projectCoordinates } from "./mercator";
-import { getAirportCity } from "../../geo/airports";
 
 const BOUNDS = { left: 0, top: 0, right: 356, bottom: 240 };
 

@@ -1,5 +1,5 @@
-import type { Size } from "./geometry";
 import { typography } from "../../design-system/tokens";
+import type { Size } from "./geometry";
 
 export type LabelVariant = "label" | "captionStrong";
 

@@ -1,8 +1,8 @@
+import { listPlaceRecords, type Place, type PlaceRecord } from "../../geo/placeIndex";
 import { convertToScreen, getWorldSize, type Viewport } from "./camera";
 import { containsBox, containsPoint, createBox, intersectsBox, type Box, type Point } from "./geometry";
 import { estimateLabelSize, type LabelVariant } from "./labelSize";
 import { getWorldWidthKm, projectNear, unprojectPoint } from "./mercator";
-import { listPlaceRecords, type Place, type PlaceRecord } from "../../geo/placeIndex";
 
 /** The width that an airport's icon adds to the left of its code. */
 export const AIRPORT_ICON_WIDTH = 20;

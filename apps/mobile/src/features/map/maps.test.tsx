@@ -3,11 +3,11 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Circle, Path, Text as SvgText } from "react-native-svg";
 
-import { PlaceMap } from "./PlaceMap";
-import { RouteMap } from "./RouteMap";
 import { AIRPLANE_PATH } from "../../design-system/shapes";
 import { lightColors } from "../../design-system/tokens";
 import { getAirportCity } from "../../geo/airports";
+import { PlaceMap } from "./PlaceMap";
+import { RouteMap } from "./RouteMap";
 
 const WIDTH = 356;
 const HEIGHT = 240;

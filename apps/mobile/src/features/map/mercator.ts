@@ -1,7 +1,7 @@
 // World coordinates are Web Mercator, scaled to a unit square: x grows eastward from 180° W, and y southward.
+import type { Coordinates } from "../../geo/distance";
 import type { Box, Point } from "./geometry";
 import type { TileIndex } from "./tileFormat";
-import type { Coordinates } from "../../geo/distance";
 
 const MAX_LATITUDE = 85.05;
 const EQUATOR_LENGTH_KM = 40_030;

@@ -1,9 +1,9 @@
 import { readdirSync, statSync } from "node:fs";
 import path from "node:path";
 
+import { CITIES, getAirportCity } from "../../geo/airports";
 import { projectCoordinates } from "./mercator";
 import { loadTileGroups } from "./tiles";
-import { CITIES, getAirportCity } from "../../geo/airports";
 
 function loadGroupsAt(center, zoom, size = 1) {
   return loadTileGroups({ camera: { ...projectCoordinates(center), zoom }, width: size, height: size });

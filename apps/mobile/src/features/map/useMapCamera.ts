@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 
-import type { Camera } from "./camera";
 import { durationsMs } from "../../design-system/tokens";
+import type { Camera } from "./camera";
 
 interface CameraState {
   homeCamera: Camera;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { unblockCrewId, useModerationStore } from "./moderationStore";
 import { EmptyState, ListRow, RowGroup, Sheet, TextButton } from "../../design-system";
+import { unblockCrewId, useModerationStore } from "./moderationStore";
 
 export function BlockedCrewSheet({ onClose }: { onClose: () => void }): ReactElement {
   const crewIds = useModerationStore((state) => state.blockedCrewIds);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
-import { useModerationStore } from "./moderationStore";
 import { Button, ListRow, RowGroup, Sheet, Text } from "../../design-system";
+import { useModerationStore } from "./moderationStore";
 
 export function CommunityRulesSheet({
   onAccept,

@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
-import { markReported } from "./moderationStore";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import type { Schemas } from "../../api/types";
 import { Button, RadioRow, RowGroup, Sheet, showToast, Text } from "../../design-system";
 import { useServices } from "../../platform/services";
+import { markReported } from "./moderationStore";
 
 const REASONS = ["Wrong or out of date", "Spam or advertising", "Offensive or harassing", "Puts crew at risk"];
 

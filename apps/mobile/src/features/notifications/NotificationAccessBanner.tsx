@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { useNotificationStatus } from "./notificationStatus";
 import { Banner } from "../../design-system";
 import { useServices } from "../../platform/services";
+import { useNotificationStatus } from "./notificationStatus";
 
 /** Explains what keeps alarms, reminders and alerts from working, and leads to the fix. */
 export function NotificationAccessBanner(): ReactElement | null {

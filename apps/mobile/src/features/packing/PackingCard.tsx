@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { listCitiesWithoutForecast } from "./buildPackingList";
-import { togglePackItem, usePackingList } from "./packingStore";
 import {
   Card,
   CardHeader,
@@ -17,6 +15,8 @@ import {
   Touchable,
 } from "../../design-system";
 import type { LayoverForecast } from "../weather/layoverForecast";
+import { listCitiesWithoutForecast } from "./buildPackingList";
+import { togglePackItem, usePackingList } from "./packingStore";
 
 interface PackingCardProps {
   title: string;
@@ -73,6 +73,12 @@ export function PackingCard({ title, tripId, forecasts }: PackingCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
-  item: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  item: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: 6,
+  },
   labels: { columnGap: spacing.md },
 });

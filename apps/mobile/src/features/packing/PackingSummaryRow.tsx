@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { listCitiesWithoutForecast } from "./buildPackingList";
-import { usePackingList } from "./packingStore";
 import { ListRow } from "../../design-system";
 import { joinParts } from "../../format/text";
 import type { LayoverForecast } from "../weather/layoverForecast";
+import { listCitiesWithoutForecast } from "./buildPackingList";
+import { usePackingList } from "./packingStore";
 
 const MAX_PREVIEW_COUNT = 2;
 

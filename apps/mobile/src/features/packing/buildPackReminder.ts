@@ -1,10 +1,10 @@
-import { buildPackingList, listCitiesWithoutForecast } from "./buildPackingList";
 import type { Formatter } from "../../format/formatter";
 import { getAirportCity } from "../../geo/airports";
 import type { ReminderRequest } from "../../platform/interfaces";
 import { formatTripDates } from "../schedule/formatTrip";
 import type { Trip } from "../schedule/types";
 import type { LayoverForecast } from "../weather/layoverForecast";
+import { buildPackingList, listCitiesWithoutForecast } from "./buildPackingList";
 
 export function buildPackReminder(
   trip: Trip,

@@ -1,7 +1,7 @@
-import { buildPackingList, listCitiesWithoutForecast } from "./buildPackingList";
 import { buildLayover, buildWeather, celsiusFormatter } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
 import { getLayoverForecast } from "../weather/layoverForecast";
+import { buildPackingList, listCitiesWithoutForecast } from "./buildPackingList";
 
 const HOUR_INSIDE_LAYOVER = "2027-02-10T04:00:00Z";
 

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { buildPackingList, type PackItem } from "./buildPackingList";
 import { createPersistedStore } from "../../storage/persistedStore";
 import { useFormatter, useProfile } from "../profile/profileStore";
 import type { LayoverForecast } from "../weather/layoverForecast";
+import { buildPackingList, type PackItem } from "./buildPackingList";
 
 export const usePackingStore = createPersistedStore({
   name: "packing",

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { CATEGORY_STYLES } from "./categories";
-import { useCityPicks } from "./picksQuery";
 import { Button, Card, CardHeader, Column, ListRow, RetryLine, Skeleton, spacing, Text } from "../../design-system";
 import { joinParts } from "../../format/text";
 import type { City } from "../../geo/airports";
+import { CATEGORY_STYLES } from "./categories";
+import { useCityPicks } from "./picksQuery";
 
 const PREVIEW_COUNT = 3;
 

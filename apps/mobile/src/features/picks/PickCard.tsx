@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { SharedPick } from "./picksQuery";
 import { Card, Chip, Row, spacing, Text } from "../../design-system";
 import { formatInZone } from "../../format/dates";
 import { formatTimeSince } from "../../format/durations";
@@ -10,6 +9,7 @@ import { joinParts } from "../../format/text";
 import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
 import { DAY_MS, getDurationMs, type Instant } from "../../time/instant";
 import { useProfile } from "../profile/profileStore";
+import type { SharedPick } from "./picksQuery";
 
 function formatPickAge({ createdAt }: SharedPick, now: Instant): string {
   const ageDays = getDurationMs(createdAt, now) / DAY_MS;

@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { z } from "zod";
 
-import { CATEGORY_OPTIONS } from "./categories";
-import { usePickDraft } from "./pickDraft";
-import type { SharedPick } from "./picksQuery";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import { buildTextSchema } from "../../api/textSchema";
@@ -11,6 +8,7 @@ import { useCityMutation } from "../../api/useCityMutation";
 import {
   Button,
   Card,
+  ConfirmSheet,
   ListRow,
   RowGroup,
   ScrollContent,
@@ -19,6 +17,7 @@ import {
   StatusLine,
   Text,
   TextField,
+  useDisclosure,
 } from "../../design-system";
 import { getCity } from "../../geo/airports";
 import type { Coordinates } from "../../geo/distance";
@@ -26,6 +25,9 @@ import { listNearbyPlaces } from "../../geo/places";
 import type { ScreenProps } from "../../navigation/routeParams";
 import { PlaceMap } from "../map/PlaceMap";
 import { useCommunityRules } from "../moderation/CommunityRules";
+import { CATEGORY_OPTIONS } from "./categories";
+import { usePickDraft } from "./pickDraft";
+import type { SharedPick } from "./picksQuery";
 
 const MAX_NOTE_LENGTH = 500;
 
@@ -39,25 +41,31 @@ export function PickFormScreen({ route: { params }, navigation }: ScreenProps<"P
   const city = getCity(params.cityId);
   const { draft, isStored, updateDraft, deleteDraft } = usePickDraft(params);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const discardSheet = useDisclosure();
   const validation = formSchema.safeParse(draft);
   const fieldErrors = isSubmitted && validation.error ? z.flattenError(validation.error).fieldErrors : {};
 
-  async function savePick(api: ApiClient): Promise<SharedPick> {
+  function resetForm(): void {
+    deleteDraft();
+    setIsSubmitted(false);
+    discardSheet.close();
+  }
+
+  function savePick(api: ApiClient): Promise<SharedPick> {
     const { id, category } = draft;
     const { location, ...text } = formSchema.parse(draft);
     const body = { category, ...text, ...location };
-    const pick = await getResponseBody(
+    return getResponseBody(
       params.pick
         ? api.PATCH("/picks/{id}", { params: { path: { id } }, body })
         : api.POST("/picks", { body: { id, city: city.id, ...body } }),
     );
-    deleteDraft();
-    return pick;
   }
 
   const { mutate, error, isPending } = useCityMutation({
     cityId: city.id,
     sendRequest: savePick,
+    deleteDraft: resetForm,
     confirmation: params.pick ? "Pick updated" : "Pick posted",
     onSuccess: (pick) =>
       params.pick
@@ -133,9 +141,18 @@ export function PickFormScreen({ route: { params }, navigation }: ScreenProps<"P
       <StatusLine
         icon="shield-checkmark-outline"
         text="Posted under your crew ID, not your name."
-        action={isStored ? { label: "Discard draft", onPress: deleteDraft } : undefined}
+        action={isStored ? { label: "Discard draft", onPress: discardSheet.open } : undefined}
       />
       {rulesSheet}
+      {discardSheet.isOpen && (
+        <ConfirmSheet
+          title="Discard this draft?"
+          message="What you've entered here will be lost."
+          confirmLabel="Yes, discard it"
+          onConfirm={resetForm}
+          onClose={discardSheet.close}
+        />
+      )}
     </ScrollContent>
   );
 }

@@ -1,9 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
-import { listLocationsByDistance, searchLocations, type LocationOption } from "./locationOptions";
-import { usePickDraft } from "./pickDraft";
-import { useCityPicks, type SharedPick } from "./picksQuery";
 import {
   Banner,
   EmptyState,
@@ -21,6 +18,9 @@ import { getCity, type City } from "../../geo/airports";
 import type { ScreenProps } from "../../navigation/routeParams";
 import { useServices } from "../../platform/services";
 import { useFormatter } from "../profile/profileStore";
+import { listLocationsByDistance, searchLocations, type LocationOption } from "./locationOptions";
+import { usePickDraft } from "./pickDraft";
+import { useCityPicks, type SharedPick } from "./picksQuery";
 
 type SelectOption = (option: LocationOption) => void;
 

@@ -1,8 +1,5 @@
 import type { ReactElement } from "react";
 
-import { CATEGORY_STYLES } from "./categories";
-import { PickByline } from "./PickCard";
-import type { SharedPick } from "./picksQuery";
 import { hasErrorCode } from "../../api/client";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import { useCityMutation } from "../../api/useCityMutation";
@@ -27,6 +24,9 @@ import { PlaceMap } from "../map/PlaceMap";
 import { blockCrewId } from "../moderation/moderationStore";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { useProfile } from "../profile/profileStore";
+import { CATEGORY_STYLES } from "./categories";
+import { PickByline } from "./PickCard";
+import type { SharedPick } from "./picksQuery";
 
 export function PickScreen({ route, navigation }: ScreenProps<"Pick">): ReactElement {
   const { pick } = route.params;

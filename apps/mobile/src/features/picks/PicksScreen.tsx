@@ -3,9 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CATEGORY_OPTIONS, CATEGORY_STYLES, type PickCategory } from "./categories";
-import { PickCard } from "./PickCard";
-import { useCategoryPicks } from "./picksQuery";
 import {
   Button,
   Card,
@@ -32,6 +29,9 @@ import type { TabParams } from "../../navigation/routeParams";
 import { useNow } from "../../time/useNow";
 import { useTrips } from "../schedule/scheduleStore";
 import { listUpcomingLayovers } from "../schedule/tripQueries";
+import { CATEGORY_OPTIONS, CATEGORY_STYLES, type PickCategory } from "./categories";
+import { PickCard } from "./PickCard";
+import { useCategoryPicks } from "./picksQuery";
 
 export function PicksScreen({ route, navigation }: BottomTabScreenProps<TabParams, "Picks">): ReactElement {
   const rootNavigation = useNavigation();

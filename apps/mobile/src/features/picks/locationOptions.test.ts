@@ -1,7 +1,7 @@
-import { listLocationsByDistance, searchLocations } from "./locationOptions";
 import { buildPick } from "../../../test/builders";
 import { getAirport, getCity } from "../../geo/airports";
 import { getDistanceKm } from "../../geo/distance";
+import { listLocationsByDistance, searchLocations } from "./locationOptions";
 
 const DENVER = getCity("denver-den");
 

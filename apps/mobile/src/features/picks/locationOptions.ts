@@ -1,8 +1,8 @@
-import type { SharedPick } from "./picksQuery";
 import { normalizeText } from "../../format/text";
 import type { City } from "../../geo/airports";
 import { getDistanceKm, type Coordinates } from "../../geo/distance";
 import { listNearbyPlaces, searchPlaces, type Place } from "../../geo/places";
+import type { SharedPick } from "./picksQuery";
 
 const MAX_OPTION_COUNT = 20;
 const CITY_RADIUS_KM = 150;

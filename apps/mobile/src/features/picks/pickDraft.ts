@@ -2,9 +2,9 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { z } from "zod";
 
-import { PICK_CATEGORIES } from "./categories";
 import type { PickFormParams } from "../../navigation/routeParams";
 import { createPersistedStore } from "../../storage/persistedStore";
+import { PICK_CATEGORIES } from "./categories";
 
 const pickDraftSchema = z.object({
   /** Sent with every attempt, so that a retry never makes a second pick. */

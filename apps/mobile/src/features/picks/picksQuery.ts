@@ -1,12 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
-import type { PickCategory } from "./categories";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import { buildPagedQuery, type PagedQueryOptions } from "../../api/pagination";
 import type { Schemas } from "../../api/types";
 import { useServices } from "../../platform/services";
 import { getDurationMs } from "../../time/instant";
 import { useVisibleItems } from "../moderation/moderationStore";
+import type { PickCategory } from "./categories";
 
 export type SharedPick = Schemas["SharedPick"];
 
@@ -29,9 +30,11 @@ interface PickList {
 }
 
 export function useCategoryPicks(cityId: string, category: PickCategory): PickList & { loadNextPage: () => void } {
-  const { data, isPending, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery(
-    buildPicksQuery(useServices().api, cityId, category),
-  );
+  const { data, isPending, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
+    ...buildPicksQuery(useServices().api, cityId, category),
+    // A tab stays mounted, so this is what refreshes the list on return.
+    subscribed: useIsFocused(),
+  });
   const picks = useVisibleItems(data?.pages.flatMap((page) => page.picks));
 
   function loadNextPage(): void {

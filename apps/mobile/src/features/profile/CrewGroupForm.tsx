@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AIRLINES, CREW_ROLES, findAirline, ROLE_LABELS, type CrewRole } from "./airlines";
-import { updateProfile, useProfile } from "./profileStore";
 import {
   CheckMark,
   Chip,
@@ -21,6 +19,8 @@ import {
   useDisclosure,
   type IconName,
 } from "../../design-system";
+import { AIRLINES, CREW_ROLES, findAirline, ROLE_LABELS, type CrewRole } from "./airlines";
+import { updateProfile, useProfile } from "./profileStore";
 
 const ROLE_ICONS: Record<CrewRole, IconName> = { pilot: "airplane", fa: "people" };
 

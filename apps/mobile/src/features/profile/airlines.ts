@@ -17,9 +17,11 @@ export const LAUNCH_AIRLINE_CODE = "DL";
 export const AIRLINES: Airline[] = [
   { code: "DL", name: "Delta Air Lines", supportedRoles: ["pilot"] },
   { code: "AF", name: "Air France", supportedRoles: ["pilot"] },
+  { code: "IX", name: "Air India Express", supportedRoles: ["pilot"] },
   { code: "AA", name: "American Airlines", supportedRoles: ["pilot"] },
   { code: "DE", name: "Condor", supportedRoles: ["pilot"] },
   { code: "U2", name: "easyJet", supportedRoles: ["pilot"] },
+  { code: "EW", name: "Eurowings", supportedRoles: ["pilot"] },
   { code: "F9", name: "Frontier Airlines", supportedRoles: ["pilot"] },
   { code: "G7", name: "GoJet Airlines", supportedRoles: ["pilot"] },
   { code: "LH", name: "Lufthansa", supportedRoles: ["pilot"] },
@@ -28,6 +30,7 @@ export const AIRLINES: Airline[] = [
   { code: "OO", name: "SkyWest Airlines", supportedRoles: ["pilot"] },
   { code: "WN", name: "Southwest Airlines", supportedRoles: ["pilot"] },
   { code: "SY", name: "Sun Country Airlines", supportedRoles: ["pilot"] },
+  { code: "XQ", name: "SunExpress", supportedRoles: ["pilot"] },
   { code: "LX", name: "SWISS", supportedRoles: ["pilot"] },
   { code: "AC", name: "Air Canada", supportedRoles: [] },
   { code: "AS", name: "Alaska Airlines", supportedRoles: [] },
@@ -46,8 +49,11 @@ export function findAirline(code: string): Airline | undefined {
   return AIRLINES.find((airline) => airline.code === code);
 }
 
+export function formatShortAirlineName(name: string): string {
+  return name.replace(/ Air ?lines$/i, "");
+}
+
 /** "Delta · Pilot" */
 export function formatCrewGroup({ airline, role }: { airline: string; role: CrewRole }): string {
-  const shortName = findAirline(airline)?.name.replace(/ Air ?lines$/i, "") ?? airline;
-  return `${shortName} · ${ROLE_LABELS[role]}`;
+  return `${formatShortAirlineName(findAirline(airline)?.name ?? airline)} · ${ROLE_LABELS[role]}`;
 }

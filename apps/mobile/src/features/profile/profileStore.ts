@@ -2,9 +2,9 @@ import { getCalendars, getLocales } from "expo-localization";
 import { z } from "zod";
 import { useShallow } from "zustand/shallow";
 
-import { CREW_ROLES, LAUNCH_AIRLINE_CODE } from "./airlines";
 import { createFormatter, type Formatter } from "../../format/formatter";
 import { createPersistedStore } from "../../storage/persistedStore";
+import { CREW_ROLES, LAUNCH_AIRLINE_CODE } from "./airlines";
 
 export const SETTING_RANGES = {
   packLeadHours: { min: 1, max: 48 },

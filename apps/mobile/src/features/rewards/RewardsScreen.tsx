@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { RewardsCard } from "./RewardsCard";
 import { Button, ListRow, RowGroup, ScrollContent, SectionLabel } from "../../design-system";
 import type { ScreenProps } from "../../navigation/routeParams";
+import { RewardsCard } from "./RewardsCard";
 
 export function RewardsScreen({ navigation }: ScreenProps<"Rewards">): ReactElement {
   return (

@@ -2,9 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import { DateTime } from "luxon";
 import { useState, type ReactElement } from "react";
 
-import { CalendarAccessPrompt } from "./CalendarAccessPrompt";
-import { parseCalendar } from "./readCalendar";
-import { listUpcomingTrips } from "./tripQueries";
 import {
   Button,
   EmptyState,
@@ -20,6 +17,9 @@ import { formatCount, joinParts } from "../../format/text";
 import type { CalendarReader, DeviceCalendar, PermissionStatus } from "../../platform/interfaces";
 import { useServices } from "../../platform/services";
 import { updateProfile, useProfile } from "../profile/profileStore";
+import { CalendarAccessPrompt } from "./CalendarAccessPrompt";
+import { parseCalendar } from "./readCalendar";
+import { listUpcomingTrips } from "./tripQueries";
 
 interface CalendarOption extends DeviceCalendar {
   /** Null if the calendar could not be read. */

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import { useHomeAirports } from "./scheduleStore";
 import { Button, FormField, Sheet } from "../../design-system";
 import { findAirport, type Airport } from "../../geo/airports";
 import { updateProfile } from "../profile/profileStore";
+import { useHomeAirports } from "./scheduleStore";
 
 const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false } as const;
 

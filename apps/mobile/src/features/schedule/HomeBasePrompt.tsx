@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { HomeAirportsSheet } from "./HomeAirportsSheet";
-import { useHomeAirports } from "./scheduleStore";
 import { Banner, useDisclosure } from "../../design-system";
 import { updateProfile, useProfile } from "../profile/profileStore";
+import { HomeAirportsSheet } from "./HomeAirportsSheet";
+import { useHomeAirports } from "./scheduleStore";
 
 /** Asks the user to confirm the inferred base. */
 export function HomeBasePrompt(): ReactElement | null {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { MAX_HOME_GAP_MS } from "./groupTrips";
-import { useHomeAirports } from "./scheduleStore";
-import type { Layover } from "./types";
 import { ConfirmSheet, StatusLine, useDisclosure } from "../../design-system";
 import { getAirportCity } from "../../geo/airports";
 import { getDurationMs } from "../../time/instant";
 import { updateProfile } from "../profile/profileStore";
+import { MAX_HOME_GAP_MS } from "./groupTrips";
+import { useHomeAirports } from "./scheduleStore";
+import type { Layover } from "./types";
 
 /** Offers to make the airport of a layover over 36 hours a commuter's home airport. */
 export function LiveHerePrompt({ layover }: { layover: Layover }): ReactElement | null {

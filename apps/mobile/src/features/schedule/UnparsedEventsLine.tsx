@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 
-import { useCalendarStatus } from "./scheduleStore";
-import type { ParseErrorCode } from "./types";
 import { ListRow, RowGroup, Sheet, Text, TextButton, useDisclosure } from "../../design-system";
 import { formatWeekdayAndDate } from "../../format/dates";
 import { formatCount, joinParts } from "../../format/text";
 import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
+import { useCalendarStatus } from "./scheduleStore";
+import type { ParseErrorCode } from "./types";
 
 const MAX_TITLE_LENGTH = 120;
 
 const CAUSES: Record<ParseErrorCode, string> = {
   unknown_airport: "An airport code isn't one that Nightstop knows",
+  missing_flight: "It has a route but no flight number",
   missing_route: "It has a flight number but no route",
   missing_times: "It has no departure and arrival times",
   invalid_times: "Its dates or times don't add up",

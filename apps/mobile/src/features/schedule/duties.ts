@@ -1,6 +1,6 @@
+import { addMillis, getDurationMs, HOUR_MS, isBefore, type Instant } from "../../time/instant";
 import { MIN_REST_MS } from "./groupTrips";
 import type { Leg, NonEmptyArray, ParsedTrip, Trip } from "./types";
-import { addMillis, getDurationMs, HOUR_MS, isBefore, type Instant } from "../../time/instant";
 
 const ESTIMATED_REPORT_LEAD_MS = HOUR_MS;
 const RELEASE_DELAY_MS = HOUR_MS;

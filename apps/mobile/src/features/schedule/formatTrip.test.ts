@@ -1,5 +1,5 @@
-import { formatArrivalDayOffset, formatTripDates, formatTripRoute } from "./formatTrip";
 import { buildLeg, buildTrip } from "../../../test/builders";
+import { formatArrivalDayOffset, formatTripDates, formatTripRoute } from "./formatTrip";
 
 it.each([
   ["ATL", "2027-02-09T16:00:00Z", "HND", "2027-02-10T06:00:00Z", "+1"],

@@ -1,10 +1,10 @@
-import { getLastLeg, getReportTime } from "./duties";
-import type { Leg, Trip } from "./types";
 import { formatDate } from "../../format/dates";
 import { formatCount, joinParts } from "../../format/text";
 import { getAirport } from "../../geo/airports";
 import { DAY_MS } from "../../time/instant";
 import { getLocalEpochDay } from "../../time/wallClock";
+import { getLastLeg, getReportTime } from "./duties";
+import type { Leg, Trip } from "./types";
 
 /** Returns the local dates of the first report and the last arrival, as epoch days. */
 function getTripDays(trip: Trip): { firstDay: number; lastDay: number } {

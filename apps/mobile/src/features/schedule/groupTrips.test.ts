@@ -1,5 +1,5 @@
-import { groupTrips } from "./groupTrips";
 import { buildParsedLeg, getInstantAtHour } from "../../../test/calendarEvents";
+import { groupTrips } from "./groupTrips";
 
 const ONE_MINUTE_IN_HOURS = 1 / 60;
 

@@ -1,7 +1,7 @@
-import type { ParsedLayover, ParsedLeg, ParsedTrip } from "./types";
 import { findAirport, getAirport } from "../../geo/airports";
 import { getDistanceKm } from "../../geo/distance";
 import { getDurationMs, HOUR_MS } from "../../time/instant";
+import type { ParsedLayover, ParsedLeg, ParsedTrip } from "./types";
 
 /** A gap this long ends a duty period and, away from home, is a layover. */
 export const MIN_REST_MS = 8 * HOUR_MS;

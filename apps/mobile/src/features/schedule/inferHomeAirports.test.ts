@@ -1,5 +1,5 @@
-import { inferHomeAirports } from "./inferHomeAirports";
 import { buildParsedLeg } from "../../../test/calendarEvents";
+import { inferHomeAirports } from "./inferHomeAirports";
 
 it("returns no airport without legs", () => {
   expect(inferHomeAirports([])).toEqual([]);

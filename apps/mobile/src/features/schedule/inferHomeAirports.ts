@@ -1,6 +1,6 @@
+import { getDurationMs } from "../../time/instant";
 import { MAX_HOME_GAP_MS } from "./groupTrips";
 import type { ParsedLeg } from "./types";
-import { getDurationMs } from "../../time/instant";
 
 /**
  * Returns the airport with the most gaps over 36 hours. The first origin and the last destination each count

@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
+import { parseInstant } from "../../../test/builders";
+import { buildParsedLeg, getInstantAtHour } from "../../../test/calendarEvents";
 import { groupTrips } from "./groupTrips";
 import { mergeSchedule } from "./mergeSchedule";
 import { scheduleSchema } from "./types";
-import { parseInstant } from "../../../test/builders";
-import { buildParsedLeg, getInstantAtHour } from "../../../test/calendarEvents";
 
 const EMPTY_SCHEDULE = { trips: [], removedTrips: [], removedLayovers: [] };
 const WEEK_HOURS = 7 * 24;

@@ -1,13 +1,13 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { DateTime } from "luxon";
 
+import { getAirport } from "../../geo/airports";
+import { DAY_MS, getDurationMs, toIsoString, toMillis } from "../../time/instant";
 import { groupTrips } from "./groupTrips";
 import { appendToIndex, matchByOverlap, type KeyedInterval } from "./merging/matchByOverlap";
 import { matchLegs } from "./merging/matchLegs";
 import { restoreFlownLegs } from "./merging/restoreFlownLegs";
 import type { Layover, Leg, ParsedLayover, ParsedTrip, Schedule, Trip } from "./types";
-import { getAirport } from "../../geo/airports";
-import { DAY_MS, getDurationMs, toIsoString, toMillis } from "../../time/instant";
 
 const REMOVED_RETENTION_MS = 14 * DAY_MS;
 

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import { legSchema } from "./types";
 import { buildEvent, parseEventLegs, parseLegs } from "../../../test/calendarEvents";
 import { CALENDAR_FIXTURES, parseFixtureTrips } from "../../../test/calendarFixtures";
+import { legSchema } from "./types";
 
 const SEED = 20270914;
 const TEXT_FIELDS = ["title", "notes", "location"];

@@ -17,6 +17,10 @@ describe("a title", () => {
 
   it.each([
     "Dl 1234 atl-den",
+    "DL-1234 ATL-DEN",
+    "DL #1234 ATL-DEN",
+    "Delta 1234 ATL-DEN",
+    "ATL to DEN (DL 1234)",
     "DL1234 ATL DEN",
     "DL1234 ATL/DEN",
     "DL1234 (ATL-DEN)",
@@ -92,6 +96,7 @@ describe("an unparsed event", () => {
     ["unknown_airport", { title: "DL12 ATL-QQX" }],
     ["unknown_airport", { title: "NK12 QQX-ATL" }],
     ["unknown_airport", { notes: [...rotationLines, "DL2 MCO-QQX 10:30-12:00"].join("\n") }],
+    ["missing_flight", { title: "ATL - DEN" }],
     ["missing_route", { title: "DL1234" }],
     ["missing_route", { title: "DL1234 ATL" }],
     ["missing_route", { title: "DL1234 Atlanta to Denver" }],

@@ -1,3 +1,5 @@
+import type { CalendarEvent } from "../../platform/interfaces";
+import { toIsoString } from "../../time/instant";
 import { groupTrips } from "./groupTrips";
 import { inferHomeAirports } from "./inferHomeAirports";
 import { attachAnnotations } from "./parsing/attachAnnotations";
@@ -7,8 +9,6 @@ import { normalizeEvent } from "./parsing/normalizeEvent";
 import { resolveRows } from "./parsing/resolveRows";
 import { ParseError, type ResolvedEvent, type ResolvedLeg } from "./parsing/rows";
 import type { ParsedLeg, ParsedTrip, UnparsedEvent } from "./types";
-import type { CalendarEvent } from "../../platform/interfaces";
-import { toIsoString } from "../../time/instant";
 
 interface ParseOptions {
   /** Inferred from the legs when empty. */

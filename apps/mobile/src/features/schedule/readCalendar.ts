@@ -1,15 +1,15 @@
 import type { DateTime } from "luxon";
 import { shallow } from "zustand/shallow";
 
-import { mergeSchedule } from "./mergeSchedule";
-import { parseSchedule } from "./parseSchedule";
-import { listScheduleChanges } from "./scheduleChanges";
-import { useCalendarStatus, useScheduleStore, type CalendarErrorCode } from "./scheduleStore";
 import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
 import type { CalendarReader } from "../../platform/interfaces";
 import { createRandomId } from "../../storage/ids";
 import { toIsoString } from "../../time/instant";
 import { getProfile } from "../profile/profileStore";
+import { mergeSchedule } from "./mergeSchedule";
+import { parseSchedule } from "./parseSchedule";
+import { listScheduleChanges } from "./scheduleChanges";
+import { useCalendarStatus, useScheduleStore, type CalendarErrorCode } from "./scheduleStore";
 
 const LOOKBACK_DAYS = 14;
 const LOOKAHEAD_DAYS = 90;

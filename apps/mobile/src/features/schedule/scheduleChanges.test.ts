@@ -1,6 +1,6 @@
-import { listScheduleChanges } from "./scheduleChanges";
 import { buildTrip } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
+import { listScheduleChanges } from "./scheduleChanges";
 
 const ORIGINAL = buildTrip();
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { legSchema, type Leg, type Trip } from "./types";
 import { addMillis, DAY_MS, isBefore, type Instant } from "../../time/instant";
+import { legSchema, type Leg, type Trip } from "./types";
 
 /** A whole trip that appears further ahead than this is a newly published month, not a change. */
 const NEW_TRIP_HORIZON_MS = 14 * DAY_MS;

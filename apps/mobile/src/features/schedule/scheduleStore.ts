@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { create } from "zustand";
 
+import { createPersistedStore } from "../../storage/persistedStore";
 import { scheduleChangeSchema } from "./scheduleChanges";
 import { airportCodeSchema, scheduleSchema, type Trip, type UnparsedEvent } from "./types";
-import { createPersistedStore } from "../../storage/persistedStore";
 
 export const useScheduleStore = createPersistedStore({
   name: "schedule",

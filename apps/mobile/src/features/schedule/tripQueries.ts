@@ -1,7 +1,7 @@
+import { addMillis, DAY_MS, getDurationMs, isBefore, type Instant } from "../../time/instant";
 import { getLastLeg, getReleaseTime } from "./duties";
 import { isHomeAirport } from "./groupTrips";
 import type { Layover, ParsedTrip, Trip } from "./types";
-import { addMillis, DAY_MS, getDurationMs, isBefore, type Instant } from "../../time/instant";
 
 /** How long a trip that ends away from home stays current, while the rest of a reroute is not in the calendar. */
 const OPEN_ENDED_TRIP_RETENTION_MS = 2 * DAY_MS;

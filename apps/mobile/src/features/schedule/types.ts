@@ -61,7 +61,8 @@ export interface ParsedTrip<TripLeg extends ParsedLeg = ParsedLeg> {
   layovers: ParsedLayover[];
 }
 
-export type ParseErrorCode = "unknown_airport" | "missing_route" | "missing_times" | "invalid_times" | "notes_too_long";
+export type ParseErrorCode =
+  "unknown_airport" | "missing_flight" | "missing_route" | "missing_times" | "invalid_times" | "notes_too_long";
 
 export interface UnparsedEvent {
   event: CalendarEvent;

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { SheetRow } from "./SheetRow";
 import {
   Button,
   Card,
@@ -20,6 +19,7 @@ import { NotificationAccessBanner } from "../notifications/NotificationAccessBan
 import { useHasAlarmAccess, useNotificationStatus } from "../notifications/notificationStatus";
 import { CustomItemsSheet } from "../packing/CustomItemsSheet";
 import { SETTING_RANGES, updateProfile, useProfile } from "../profile/profileStore";
+import { SheetRow } from "./SheetRow";
 
 const DURATION_SETTINGS = {
   packLeadHours: {

@@ -1,9 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { DisplaySheet } from "./DisplaySheet";
-import { ReminderSettings } from "./ReminderSettings";
-import { SheetRow } from "./SheetRow";
 import {
   copyText,
   Icon,
@@ -29,6 +26,9 @@ import { RewardsCard } from "../rewards/RewardsCard";
 import { HomeAirportsSheet } from "../schedule/HomeAirportsSheet";
 import { useHomeAirports } from "../schedule/scheduleStore";
 import { DISCLAIMER } from "../weather/WeatherFooter";
+import { DisplaySheet } from "./DisplaySheet";
+import { ReminderSettings } from "./ReminderSettings";
+import { SheetRow } from "./SheetRow";
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();

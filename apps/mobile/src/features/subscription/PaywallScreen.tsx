@@ -1,12 +1,22 @@
 import type { ReactElement } from "react";
 
-import { PurchasePanel } from "./PurchasePanel";
-import { Column, ListRow, Row, Screen, ScrollContent, TextButton, useDisclosure } from "../../design-system";
+import {
+  Column,
+  ListRow,
+  Row,
+  Screen,
+  ScrollContent,
+  TextButton,
+  useDisclosure,
+  useIsCompact,
+} from "../../design-system";
 import { DeleteAccountSheet, SignOutSheet } from "../account/accountSheets";
 import { LegalLinks } from "../account/LegalLinks";
 import { SetAlarmsCard } from "../alarms/SetAlarmsCard";
+import { PurchasePanel } from "./PurchasePanel";
 
 export function PaywallScreen(): ReactElement {
+  const isCompact = useIsCompact();
   const signOutSheet = useDisclosure();
   const deleteAccountSheet = useDisclosure();
 
@@ -14,6 +24,7 @@ export function PaywallScreen(): ReactElement {
     <Screen title="Ready for every trip">
       <ScrollContent>
         <SetAlarmsCard />
+        {isCompact && <PurchasePanel />}
         <Column style={{ flexGrow: 1 }}>
           <ListRow icon="briefcase" title="Pack once, pack right" subtitle="One reminder with highs, lows and a list" />
           <ListRow
@@ -26,7 +37,7 @@ export function PaywallScreen(): ReactElement {
           <ListRow icon="gift" title="Earn free months" subtitle="Share three places or hotel details to get one" />
         </Column>
         <Column>
-          <PurchasePanel />
+          {!isCompact && <PurchasePanel />}
           <LegalLinks />
           <Row wrap gap="lg" justify="center">
             <TextButton label="Sign out" variant="caption" color="textSecondary" onPress={signOutSheet.open} />

@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { storeEntitlement } from "./entitlementStore";
 import { ErrorBanner } from "../../api/ErrorBanner";
 import { Banner, Button, Card, CheckMark, Column, openUrl, Row, Skeleton, Text, useColors } from "../../design-system";
 import type { Offer } from "../../platform/interfaces";
 import { useServices } from "../../platform/services";
 import { useProfile } from "../profile/profileStore";
+import { storeEntitlement } from "./entitlementStore";
 
 export function PurchasePanel(): ReactElement {
   const { billing, config } = useServices();

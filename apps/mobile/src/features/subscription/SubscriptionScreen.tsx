@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { useEntitlementStore } from "./entitlementStore";
 import { getResponseBody } from "../../api/client";
 import {
   Button,
@@ -22,6 +21,7 @@ import {
 import { formatInZone } from "../../format/dates";
 import { getDeviceTimeZone } from "../../platform/deviceTimeZone";
 import { useServices } from "../../platform/services";
+import { useEntitlementStore } from "./entitlementStore";
 
 const PERIOD_STYLES = {
   trial: { title: "Free trial", icon: "sparkles" },

@@ -2,9 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { describeTripPhase } from "./describeTripPhase";
-import { PhaseDetails } from "./PhaseDetails";
-import type { TripPhase } from "./tripPhase";
 import {
   Button,
   Card,
@@ -18,6 +15,7 @@ import {
   Text,
   Touchable,
   useDisclosure,
+  useIsCompact,
 } from "../../design-system";
 import { getAirport } from "../../geo/airports";
 import type { Instant } from "../../time/instant";
@@ -28,12 +26,14 @@ import { PackingSummaryRow } from "../packing/PackingSummaryRow";
 import { formatTripDates, formatTripRoute } from "../schedule/formatTrip";
 import type { Trip } from "../schedule/types";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
-
-const MAP_HEIGHT = 150;
+import { describeTripPhase } from "./describeTripPhase";
+import { PhaseDetails } from "./PhaseDetails";
+import type { TripPhase } from "./tripPhase";
 
 /** The top card on Trips: one large figure and one action for the current phase. */
 export function CurrentTripCard({ phase, now }: { phase: TripPhase; now: Instant }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { trip } = phase;
   const { label, figure } = describeTripPhase(phase, now);
 
@@ -43,7 +43,7 @@ export function CurrentTripCard({ phase, now }: { phase: TripPhase; now: Instant
         <RouteMap
           legs={trip.legs}
           layoverAirports={trip.layovers.map(({ airport }) => airport)}
-          height={MAP_HEIGHT}
+          height={isCompact ? 110 : 150}
           flightPosition={phase.type === "in_flight" ? phase : undefined}
         />
         <Column gap="md" style={styles.body}>
@@ -54,8 +54,10 @@ export function CurrentTripCard({ phase, now }: { phase: TripPhase; now: Instant
               </Text>
               <Chip tone="primary" label={formatTripDates(trip)} />
             </Row>
-            <Text variant="display">{figure}</Text>
-            <Text color="textSecondary">{formatTripRoute(trip)}</Text>
+            <Text variant={isCompact ? "headline" : "display"}>{figure}</Text>
+            <Text variant={isCompact ? "caption" : "body"} color="textSecondary">
+              {formatTripRoute(trip)}
+            </Text>
           </Column>
           <PhaseDetails phase={phase} now={now} />
         </Column>
@@ -83,7 +85,7 @@ function PhaseAction({ phase, now }: { phase: TripPhase; now: Instant }): ReactE
         <ListRow
           icon="partly-sunny"
           title="Read your briefing"
-          subtitle="Weather and ground stops for this duty"
+          subtitle="Weather and ground stops"
           onPress={() => navigation.navigate("Tabs", { screen: "Briefing" })}
         />
       );

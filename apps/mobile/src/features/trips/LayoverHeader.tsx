@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { describeTimeDifference } from "./describeTimeDifference";
 import { Column, Gradient, NAVIGATION_BAR_HEIGHT, radii, Row, sizes, spacing, Text } from "../../design-system";
 import { formatDuration } from "../../format/durations";
 import { capitalizeText, joinParts } from "../../format/text";
@@ -15,6 +14,10 @@ import { getConditionStyle } from "../weather/conditions";
 import type { LayoverForecast } from "../weather/layoverForecast";
 import { findNearestSample } from "../weather/samples";
 import type { WeatherState } from "../weather/weatherQuery";
+import { describeTimeDifference } from "./describeTimeDifference";
+
+/** Longer names do not fit beside the temperature at display size. */
+const MAX_DISPLAY_NAME_LENGTH = 10;
 
 interface LayoverHeaderProps {
   forecast: LayoverForecast;
@@ -24,6 +27,7 @@ interface LayoverHeaderProps {
 
 export function LayoverHeader({ forecast, weatherState, now }: LayoverHeaderProps): ReactElement {
   const { layover } = forecast;
+  const cityName = getAirportCity(layover.airport).name;
   const { formatDegrees } = useFormatter();
   const paddingTop = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
   const isInProgress = isLayoverInProgress(layover, now);
@@ -40,8 +44,12 @@ export function LayoverHeader({ forecast, weatherState, now }: LayoverHeaderProp
           <Text variant="overline" color="onGradientSecondary">
             {layover.airport} · {formatDuration(getDurationMs(layover.startAt, layover.endAt))} layover
           </Text>
-          <Text role="heading" variant="display" color="onGradient">
-            {getAirportCity(layover.airport).name}
+          <Text
+            role="heading"
+            variant={cityName.length > MAX_DISPLAY_NAME_LENGTH ? "headline" : "display"}
+            color="onGradient"
+          >
+            {cityName}
           </Text>
           <Text color="onGradientSecondary">{capitalizeText(joinParts(conditionStyle?.label, timeDifference))}</Text>
         </Column>

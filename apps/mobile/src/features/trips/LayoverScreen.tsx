@@ -1,7 +1,5 @@
 import type { ReactElement } from "react";
 
-import { LayoverHeader } from "./LayoverHeader";
-import { RemovedFromSchedule } from "./RemovedFromSchedule";
 import { HeroScrollContent, RowGroup } from "../../design-system";
 import { getAirportCity } from "../../geo/airports";
 import type { ScreenProps } from "../../navigation/routeParams";
@@ -22,6 +20,8 @@ import { VanCard } from "../vans/VanCard";
 import { ForecastCard } from "../weather/ForecastCard";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
 import { WeatherFooter } from "../weather/WeatherFooter";
+import { LayoverHeader } from "./LayoverHeader";
+import { RemovedFromSchedule } from "./RemovedFromSchedule";
 
 export function LayoverScreen({ route }: ScreenProps<"Layover">): ReactElement {
   const now = useNow();

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Column, Icon, Row, spacing, Text, useColors } from "../../design-system";
 import { formatDuration } from "../../format/durations";
-import { joinParts } from "../../format/text";
 import { getAirport } from "../../geo/airports";
 import { getDurationMs } from "../../time/instant";
 import { useFormatter } from "../profile/profileStore";
@@ -13,47 +12,52 @@ import type { Leg } from "../schedule/types";
 export function LegRow({ leg }: { leg: Leg }): ReactElement {
   const { formatAirportTime } = useFormatter();
   const lineStyle = [styles.line, { backgroundColor: useColors().divider }];
-  const arrivalText = `${formatAirportTime(leg.arriveAt, getAirport(leg.to))} ${formatArrivalDayOffset(leg)}`.trim();
+  const dayOffset = formatArrivalDayOffset(leg);
 
   return (
-    <Column accessible style={styles.row}>
-      <Row gap="lg">
-        <Text variant="headline" style={styles.code}>
-          {leg.from}
-        </Text>
-        <Row fill gap="xs">
-          <View style={lineStyle} />
-          <Icon name={leg.deadhead ? "airplane-outline" : "airplane"} size={18} color="primary" />
-          {leg.deadhead && (
-            <Text variant="label" color="primary">
-              Deadhead
-            </Text>
-          )}
-          <View style={lineStyle} />
-        </Row>
-        <Text variant="headline" align="right" style={styles.code}>
-          {leg.to}
-        </Text>
-      </Row>
-      <Row gap="xs" align="flex-start">
+    <Row accessible gap="md" align="flex-start" style={styles.row}>
+      <Column style={styles.end}>
+        <Text variant="headline">{leg.from}</Text>
         <Text variant="caption" color="textSecondary" style={styles.time}>
           {formatAirportTime(leg.departAt, getAirport(leg.from))}
         </Text>
-        <Text variant="caption" color="textSecondary" align="center" style={styles.flight}>
-          {joinParts(leg.flight, formatDuration(getDurationMs(leg.departAt, leg.arriveAt)))}
-        </Text>
+      </Column>
+      <Column fill style={styles.flight}>
+        <Row gap="xs">
+          <View style={lineStyle} />
+          <Icon name={leg.deadhead ? "airplane-outline" : "airplane"} size={18} color="primary" />
+          <View style={lineStyle} />
+        </Row>
+        <Row wrap justify="center" style={styles.facts}>
+          <Text variant="captionStrong" color="textSecondary">
+            {leg.flight}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDuration(getDurationMs(leg.departAt, leg.arriveAt))}
+          </Text>
+          {leg.deadhead && (
+            <Text variant="captionStrong" color="primary">
+              Deadhead
+            </Text>
+          )}
+        </Row>
+      </Column>
+      <Column align="flex-end" style={styles.end}>
+        <Text variant="headline">{leg.to}</Text>
         <Text variant="caption" color="textSecondary" align="right" style={styles.time}>
-          {arrivalText}
+          {formatAirportTime(leg.arriveAt, getAirport(leg.to))}
         </Text>
-      </Row>
-    </Column>
+        {dayOffset !== "" && <Text variant="captionStrong">{dayOffset} day</Text>}
+      </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  code: { minWidth: 62, flexShrink: 0 },
+  end: { minWidth: 72, maxWidth: "34%" },
+  time: { fontVariant: ["tabular-nums"] },
+  flight: { gap: 6, paddingTop: 6 },
   line: { flex: 1, height: 1 },
-  time: { flex: 1, fontVariant: ["tabular-nums"] },
-  flight: { maxWidth: "45%" },
+  facts: { columnGap: 6 },
 });

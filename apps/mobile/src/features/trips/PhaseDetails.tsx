@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import type { TripPhase } from "./tripPhase";
 import { Icon, Metric, MetricRow, Row, Text } from "../../design-system";
 import { formatDuration } from "../../format/durations";
 import { getAirportCity } from "../../geo/airports";
@@ -19,6 +18,7 @@ import { describeForecast } from "../weather/describeForecast";
 import { findNearestSample } from "../weather/samples";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
 import { useWeather } from "../weather/weatherQuery";
+import type { TripPhase } from "./tripPhase";
 
 const HIGH_AND_LOW_WIDTH = 100;
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { RemovedFromSchedule } from "./RemovedFromSchedule";
 import { Button, ListRow, RowGroup, ScrollContent, Text, useDisclosure } from "../../design-system";
 import { getAirportCity } from "../../geo/airports";
 import type { ScreenProps } from "../../navigation/routeParams";
@@ -14,6 +13,7 @@ import { getConditionStyle } from "../weather/conditions";
 import { describeForecast } from "../weather/describeForecast";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
 import { WeatherFooter } from "../weather/WeatherFooter";
+import { RemovedFromSchedule } from "./RemovedFromSchedule";
 
 export function TripPackingScreen({ route }: ScreenProps<"TripPacking">): ReactElement {
   const { formatHighAndLow } = useFormatter();

@@ -1,9 +1,6 @@
 import { Fragment, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LayoverCard } from "./LayoverCard";
-import { LegRow } from "./LegRow";
-import { RemovedFromSchedule } from "./RemovedFromSchedule";
 import { Column, HeroScrollContent, RowGroup, SectionLabel, sizes, spacing, Text } from "../../design-system";
 import { formatWeekdayAndDate } from "../../format/dates";
 import { formatDuration } from "../../format/durations";
@@ -24,6 +21,9 @@ import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
 import { getBlockTimeMs } from "../schedule/tripQueries";
 import { useLayoverForecasts } from "../weather/useLayoverForecasts";
 import { WeatherFooter } from "../weather/WeatherFooter";
+import { LayoverCard } from "./LayoverCard";
+import { LegRow } from "./LegRow";
+import { RemovedFromSchedule } from "./RemovedFromSchedule";
 
 const ROUTE_HEIGHT = 170;
 

@@ -1,10 +1,5 @@
 import type { ReactElement } from "react";
 
-import { CalendarErrorBanner, CheckCalendarButton, NoTrips } from "./calendarStatusViews";
-import { CurrentTripCard } from "./CurrentTripCard";
-import { ScheduleChangesCard } from "./ScheduleChangesCard";
-import { TripCard } from "./TripCard";
-import { getTripPhase } from "./tripPhase";
 import { Column, Screen, SectionLabel, VirtualList } from "../../design-system";
 import { formatInZone } from "../../format/dates";
 import { getAirport } from "../../geo/airports";
@@ -20,6 +15,11 @@ import { HomeBasePrompt } from "../schedule/HomeBasePrompt";
 import { useHomeAirports, useTrips } from "../schedule/scheduleStore";
 import type { Trip } from "../schedule/types";
 import { UnparsedEventsLine } from "../schedule/UnparsedEventsLine";
+import { CalendarErrorBanner, CheckCalendarButton, NoTrips } from "./calendarStatusViews";
+import { CurrentTripCard } from "./CurrentTripCard";
+import { ScheduleChangesCard } from "./ScheduleChangesCard";
+import { TripCard } from "./TripCard";
+import { getTripPhase } from "./tripPhase";
 
 function formatMonthLabel({ legs: [firstLeg] }: Trip, now: Instant): string {
   const { timeZone } = getAirport(firstLeg.from);

@@ -1,9 +1,9 @@
-import type { TripPhase } from "./tripPhase";
 import { formatTimeUntil } from "../../format/durations";
 import { joinParts } from "../../format/text";
 import { getAirportCity } from "../../geo/airports";
 import type { Instant } from "../../time/instant";
 import { getReportTime } from "../schedule/duties";
+import type { TripPhase } from "./tripPhase";
 
 /** Returns the small label and the large figure of the top card on Trips. */
 export function describeTripPhase(phase: TripPhase, now: Instant): { label: string; figure: string } {

@@ -1,7 +1,7 @@
+import { buildAlarm, buildLeg, buildTrip } from "../../../test/builders";
 import { describeTimeDifference } from "./describeTimeDifference";
 import { describeTripPhase } from "./describeTripPhase";
 import { getTripPhase } from "./tripPhase";
-import { buildAlarm, buildLeg, buildTrip } from "../../../test/builders";
 
 function getPhase(now, overrides) {
   return getTripPhase({

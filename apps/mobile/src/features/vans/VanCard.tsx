@@ -1,9 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { selectVanInstruction } from "./selectVanInstruction";
-import { VanSheet } from "./VanSheet";
-import { buildVansQuery } from "./vansQuery";
 import {
   Card,
   CardHeader,
@@ -23,6 +20,9 @@ import { useVisibleItems } from "../moderation/moderationStore";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { formatCrewGroup } from "../profile/airlines";
 import { useProfile } from "../profile/profileStore";
+import { selectVanInstruction } from "./selectVanInstruction";
+import { VanSheet } from "./VanSheet";
+import { buildVansQuery } from "./vansQuery";
 
 export function VanCard({ cityId, hotelName, now }: { cityId: string; hotelName: string; now: Instant }): ReactElement {
   const { data, isPending, isError, refetch } = useQuery(buildVansQuery(useServices().api, cityId));

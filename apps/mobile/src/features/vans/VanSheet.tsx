@@ -28,10 +28,8 @@ export function VanSheet({ cityId, hotelName, initialText, onClose }: VanSheetPr
 
   const { mutate, error, isPending } = useCityMutation({
     cityId,
-    async sendRequest(api) {
-      await api.PUT("/vans", { body: { city: cityId, hotelName, airline, role, text } });
-      setText(undefined);
-    },
+    sendRequest: (api) => api.PUT("/vans", { body: { city: cityId, hotelName, airline, role, text } }),
+    deleteDraft: () => setText(undefined),
     confirmation: "Van instructions posted",
     onSuccess: onClose,
   });

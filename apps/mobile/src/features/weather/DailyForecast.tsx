@@ -2,14 +2,14 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { getConditionStyle } from "./conditions";
-import { summarizeDays, type ForecastSummary } from "./layoverForecast";
-import { WeatherIcon } from "./WeatherIcon";
 import { Column, radii, Row, temperatureGradients, Text, useColors } from "../../design-system";
 import { formatWeekday } from "../../format/dates";
 import { DAY_MS, type Instant } from "../../time/instant";
 import { getLocalEpochDay } from "../../time/wallClock";
 import { useFormatter } from "../profile/profileStore";
+import { getConditionStyle } from "./conditions";
+import { summarizeDays, type ForecastSummary } from "./layoverForecast";
+import { WeatherIcon } from "./WeatherIcon";
 
 function selectGradient({ lowC, highC }: ForecastSummary): readonly [string, string] {
   if (highC < 12) return temperatureGradients.cold;

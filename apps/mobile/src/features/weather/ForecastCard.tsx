@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
+import { Card, CardHeader, Divider, RetryLine, Skeleton, StatusLine } from "../../design-system";
+import { getAirport } from "../../geo/airports";
+import type { Instant } from "../../time/instant";
+import { useFormatter } from "../profile/profileStore";
 import { DailyForecast } from "./DailyForecast";
 import { describeForecast } from "./describeForecast";
 import { HourlyChart } from "./HourlyChart";
 import type { LayoverForecast } from "./layoverForecast";
 import { isWeatherStale } from "./samples";
 import type { WeatherState } from "./weatherQuery";
-import { Card, CardHeader, Divider, RetryLine, Skeleton, StatusLine } from "../../design-system";
-import { getAirport } from "../../geo/airports";
-import type { Instant } from "../../time/instant";
-import { useFormatter } from "../profile/profileStore";
 
 interface ForecastCardProps {
   forecast: LayoverForecast;

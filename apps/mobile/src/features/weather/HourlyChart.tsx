@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
+import { Column, Row, spacing, Text, useColors } from "../../design-system";
+import { useFormatter } from "../profile/profileStore";
 import { getConditionStyle } from "./conditions";
 import type { WeatherSample } from "./samples";
 import { WeatherIcon } from "./WeatherIcon";
-import { Column, Row, spacing, Text, useColors } from "../../design-system";
-import { useFormatter } from "../profile/profileStore";
 
 const MIN_COLUMN_WIDTH = 42;
 const ICON_ROW_HEIGHT = 28;

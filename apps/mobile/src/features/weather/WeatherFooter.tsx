@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import type { WeatherByAirport } from "./samples";
 import { Column, openUrl, spacing, Text, TextButton } from "../../design-system";
+import type { WeatherByAirport } from "./samples";
 
 export const DISCLAIMER =
   "A planning aid only. Confirm weather and operational facts with official sources and your company.";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { getConditionStyle, type Sky } from "./conditions";
 import { Icon } from "../../design-system";
+import { getConditionStyle, type Sky } from "./conditions";
 
 export function WeatherIcon({
   sky,

@@ -1,5 +1,5 @@
-import type { WeatherCondition, WeatherSample } from "./samples";
 import type { ColorName, GradientName, IconName } from "../../design-system";
+import type { WeatherCondition, WeatherSample } from "./samples";
 
 export interface ConditionStyle {
   label: string;
@@ -46,7 +46,7 @@ export function getConditionStyle({ condition, isDay }: Sky): ConditionStyle {
   };
 }
 
-export function isPrecipitating(sky: Sky): boolean {
+function isPrecipitating(sky: Sky): boolean {
   return getConditionStyle(sky).color === "precipitation";
 }
 

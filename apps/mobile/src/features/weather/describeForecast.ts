@@ -1,6 +1,6 @@
+import { formatDate } from "../../format/dates";
 import { getConditionStyle } from "./conditions";
 import type { LayoverForecast } from "./layoverForecast";
-import { formatDate } from "../../format/dates";
 
 /** Returns the conditions, or why there are none. */
 export function describeForecast(forecast: LayoverForecast, isLoading: boolean): string {

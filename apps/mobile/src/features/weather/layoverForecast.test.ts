@@ -1,7 +1,7 @@
-import { describeForecast } from "./describeForecast";
-import { getLayoverForecast, listForecastAirports, summarizeDays } from "./layoverForecast";
 import { buildLayover, buildWeather } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
+import { describeForecast } from "./describeForecast";
+import { getLayoverForecast, listForecastAirports, summarizeDays } from "./layoverForecast";
 
 const DISTANT_LAYOVER = buildLayover({ startAt: "2027-02-27T06:00:00Z", endAt: "2027-03-01T08:00:00Z" });
 

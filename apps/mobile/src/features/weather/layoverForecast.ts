@@ -1,8 +1,8 @@
-import { summarizeSky, type Sky } from "./conditions";
-import { listSamplesBetween, type WeatherByAirport, type WeatherSample } from "./samples";
 import { DAY_MS, getDurationMs, HOUR_MS, isBefore, toIsoString, toMillis, type Instant } from "../../time/instant";
 import { getLocalEpochDay } from "../../time/wallClock";
 import type { Layover } from "../schedule/types";
+import { summarizeSky, type Sky } from "./conditions";
+import { listSamplesBetween, type WeatherByAirport, type WeatherSample } from "./samples";
 
 /** The source forecasts the current UTC day and this many days after it. */
 const HORIZON_DAYS = 15;

@@ -1,7 +1,7 @@
-import { getLayoverForecast, listForecastAirports, type LayoverForecast } from "./layoverForecast";
-import { useWeather, type WeatherState } from "./weatherQuery";
 import type { Instant } from "../../time/instant";
 import type { Layover } from "../schedule/types";
+import { getLayoverForecast, listForecastAirports, type LayoverForecast } from "./layoverForecast";
+import { useWeather, type WeatherState } from "./weatherQuery";
 
 export function useLayoverForecasts(
   layovers: Layover[],

@@ -1,9 +1,9 @@
 import { queryOptions, useQueries, type QueryState, type UseQueryOptions } from "@tanstack/react-query";
 
-import { WEATHER_FRESH_MS, type AirportWeather, type WeatherByAirport } from "./samples";
 import { getResponseBody, type ApiClient } from "../../api/client";
 import { useServices, type Clients } from "../../platform/services";
 import { getDurationMs, MINUTE_MS } from "../../time/instant";
+import { WEATHER_FRESH_MS, type AirportWeather, type WeatherByAirport } from "./samples";
 
 /** Freshness runs from `fetchedAt` and not from the download, because the server caches too. */
 function getFreshDurationMs({ data, dataUpdatedAt }: QueryState<AirportWeather>): number {
@@ -15,7 +15,7 @@ export function buildWeatherQuery(api: ApiClient, airport: string): UseQueryOpti
     queryKey: ["api", "weather", airport],
     queryFn: () => getResponseBody(api.GET("/weather/{airport}", { params: { path: { airport } } })),
     staleTime: ({ state }) => getFreshDurationMs(state),
-    refetchInterval: ({ state }) => getFreshDurationMs(state),
+    refetchInterval: (query) => query.isStale() && MINUTE_MS,
   });
 }
 

@@ -1,8 +1,8 @@
 import notifee, { AlarmType, AndroidNotificationSetting, EventType, TriggerType } from "@notifee/react-native";
 import * as Notifications from "expo-notifications";
 
-import { androidAlarmScheduler } from "./androidAlarmScheduler";
 import { ALARM_REQUEST } from "../../../test/mockExpoNotifications";
+import { androidAlarmScheduler } from "./androidAlarmScheduler";
 
 jest.mock("expo-notifications", () => require("../../../test/mockExpoNotifications").mockExpoNotifications());
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 
-import { iosAlarmScheduler } from "./iosAlarmScheduler";
 import { ALARM_REQUEST } from "../../../test/mockExpoNotifications";
+import { iosAlarmScheduler } from "./iosAlarmScheduler";
 
 jest.mock("expo-notifications", () => require("../../../test/mockExpoNotifications").mockExpoNotifications());
 

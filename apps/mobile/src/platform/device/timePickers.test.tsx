@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { renderAsync } from "@testing-library/react-native";
 
-import { AndroidTimePicker, IosTimePicker } from "./timePickers";
 import { pressButton } from "../../../test/interactions";
+import { AndroidTimePicker, IosTimePicker } from "./timePickers";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,

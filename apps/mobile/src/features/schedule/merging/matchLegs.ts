@@ -1,6 +1,6 @@
-import { appendToIndex, matchByOverlap, type KeyedInterval } from "./matchByOverlap";
 import { getDurationMs, HOUR_MS, isBefore, toMillis } from "../../../time/instant";
 import type { Leg, ParsedLeg } from "../types";
+import { appendToIndex, matchByOverlap, type KeyedInterval } from "./matchByOverlap";
 
 const MAX_RETIME_MS = 12 * HOUR_MS;
 /** A leg whose departure has passed can turn out to be delayed overnight, but not moved to another week. */

@@ -1,6 +1,6 @@
-import type { Annotation, ResolvedLeg } from "./rows";
 import { HOUR_MS } from "../../../time/instant";
 import { isSameOrNearbyAirport } from "../groupTrips";
+import type { Annotation, ResolvedLeg } from "./rows";
 
 /** A report, van or hotel further than this from a leg does not belong to it. */
 export const MAX_ANNOTATION_GAP_MS = 12 * HOUR_MS;

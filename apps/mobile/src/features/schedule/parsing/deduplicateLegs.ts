@@ -1,5 +1,5 @@
-import type { ResolvedLeg } from "./rows";
 import { HOUR_MS } from "../../../time/instant";
+import type { ResolvedLeg } from "./rows";
 
 const MAX_DELAY_MS = 12 * HOUR_MS;
 const TIME_SOURCE_RANKS = { event: 0, written: 1, actual: 2 };

@@ -1,7 +1,7 @@
+import { findAirport } from "../../../geo/airports";
 import { parseHotel } from "./parseHotel";
 import { compilePattern, FLIGHT, matchGroups, ROUTE, type Groups } from "./patterns";
 import { ParseError, type ClockTime, type LegRow, type NormalizedEvent, type PartialDate } from "./rows";
-import { findAirport } from "../../../geo/airports";
 
 const LEG_LIKE_PATTERN = compilePattern`^(?:\S{1,4} ){0,2}${FLIGHT} ${ROUTE}`;
 /** A name, an address and a phone number. */

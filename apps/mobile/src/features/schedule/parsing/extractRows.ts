@@ -21,7 +21,7 @@ import { extractSkedPlusPairing } from "./formats/skedPlusPairing";
 import { extractSwissLeg } from "./formats/swissLeg";
 import { extractTitleLeg } from "./formats/titleLeg";
 import { extractTripIt } from "./formats/tripIt";
-import { isFlightWithoutRoute } from "./parseTitle";
+import { isFlightWithoutRoute, isRouteWithoutFlight } from "./parseTitle";
 import { ParseError, type NormalizedEvent, type Row } from "./rows";
 
 const CANCELLED_PATTERN = /\b(?:CANCELL?ED|CXLD|CNLD)\b/;
@@ -65,5 +65,6 @@ export function extractRows(event: NormalizedEvent): Row[] {
     if (rows.length > 0) return rows;
   }
   if (isFlightWithoutRoute(event)) throw new ParseError("missing_route");
+  if (isRouteWithoutFlight(event)) throw new ParseError("missing_flight");
   return [];
 }

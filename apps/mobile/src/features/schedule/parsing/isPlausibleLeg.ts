@@ -1,9 +1,9 @@
-import { isDateRange, isRosterWord } from "./parseFields";
-import type { Flight, LegRow, NormalizedEvent } from "./rows";
 import { findAirport } from "../../../geo/airports";
 import { getDistanceKm } from "../../../geo/distance";
 import { HOUR_MS } from "../../../time/instant";
 import { findAirline } from "../../profile/airlines";
+import { isDateRange, isRosterWord } from "./parseFields";
+import type { Flight, LegRow, NormalizedEvent } from "./rows";
 
 const MAX_GROUND_SPEED_KMH = 1300;
 /** The longest plausible route between two airports of which neither is large. */

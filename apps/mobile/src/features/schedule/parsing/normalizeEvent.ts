@@ -1,7 +1,8 @@
 import { DateTime } from "luxon";
 
-import { ParseError, type NormalizedEvent } from "./rows";
 import type { CalendarEvent } from "../../../platform/interfaces";
+import { normalizeTypedFlight } from "./normalizeTypedFlight";
+import { ParseError, type NormalizedEvent } from "./rows";
 
 const MAX_NOTES_LENGTH = 20_000;
 const MAX_FIELD_LENGTH = 500;
@@ -56,7 +57,7 @@ export function normalizeEvent(event: CalendarEvent, deviceTimeZone: string): No
   const notes = toMatchText(displayNotes);
   return {
     id: readString(event.id),
-    title: normalizeField(event.title),
+    title: normalizeTypedFlight(normalizeField(event.title)),
     location: normalizeField(event.location),
     notes,
     lines: notes.split("\n"),

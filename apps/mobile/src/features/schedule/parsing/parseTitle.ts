@@ -1,8 +1,8 @@
+import { findAirport } from "../../../geo/airports";
 import { isListedAirline, isPlausibleLeg } from "./isPlausibleLeg";
 import { hasDeadheadMarker, isRosterWord, parseFlight, parseLegRow, parseLocalTime } from "./parseFields";
 import { compilePattern, FLIGHT, LOCAL_TIMES, MARKER, matchGroups } from "./patterns";
 import { ParseError, type LegRow, type NormalizedEvent } from "./rows";
-import { findAirport } from "../../../geo/airports";
 
 const LABEL = "(?:(?<label>FLIGHT|FLT|COMMUTE|JUMPSEAT)[ :#-]{0,2})?";
 const TITLE_PATTERN = compilePattern`^${MARKER}${LABEL}[#(\[]?${FLIGHT}\b(?<details>.*)`;
@@ -48,6 +48,16 @@ export function isFlightWithoutRoute({ title }: NormalizedEvent): boolean {
 
   const partialRoute = matchGroups(PARTIAL_ROUTE_PATTERN, details);
   return partialRoute !== undefined && (!partialRoute.code || findAirport(partialRoute.code) !== undefined);
+}
+
+/** True for a title such as "ATL-DEN" that holds only two large airports. */
+export function isRouteWithoutFlight({ title }: NormalizedEvent): boolean {
+  const codes = title.split(/-| TO /);
+  return (
+    codes.length === 2 &&
+    codes[0] !== codes[1] &&
+    codes.every((code) => !isRosterWord(code) && findAirport(code)?.isLarge)
+  );
 }
 
 /** Returns the title's leg with the times in the notes, if they hold any. Each pattern has the group `time`. */

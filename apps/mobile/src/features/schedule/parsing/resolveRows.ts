@@ -1,3 +1,5 @@
+import { findAirport, type Airport } from "../../../geo/airports";
+import { HOUR_MS, MINUTE_MS } from "../../../time/instant";
 import { MAX_ANNOTATION_GAP_MS } from "./attachAnnotations";
 import { resolveFirstTime, resolveTimeAfter, resolveTimeBefore } from "./resolveTime";
 import {
@@ -10,8 +12,6 @@ import {
   type ResolvedLeg,
   type Row,
 } from "./rows";
-import { findAirport, type Airport } from "../../../geo/airports";
-import { HOUR_MS, MINUTE_MS } from "../../../time/instant";
 
 const MAX_BLOCK_MS = 23 * HOUR_MS;
 /** A late actual arrival can be after the next scheduled departure, which is then not a day later. */

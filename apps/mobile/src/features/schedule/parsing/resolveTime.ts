@@ -1,7 +1,7 @@
 // The one place where written times and partial dates become instants.
-import { ParseError, type ClockTime, type NormalizedEvent, type PartialDate } from "./rows";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../time/instant";
 import { getLocalEpochDay, getLocalMinuteOfDay, resolveLocalTime } from "../../../time/wallClock";
+import { ParseError, type ClockTime, type NormalizedEvent, type PartialDate } from "./rows";
 
 const HALF_DAY_MS = DAY_MS / 2;
 

@@ -15,7 +15,7 @@ const ARRIVAL_PATTERN = compilePattern`^↘ ?(?<arrival>${TIME})`;
  *     ↘ 06:38 PDT
  */
 export function extractFlighty(event: NormalizedEvent): Row[] {
-  const title = matchGroups(TITLE_PATTERN, event.title);
+  const title = matchGroups(TITLE_PATTERN, event.title.replace(" TO ", "-"));
   if (!title) return [];
 
   const row = parseLegRow({
