@@ -28,7 +28,7 @@ export function PrivacyScreen(): ReactElement {
         <ListRow
           icon="warning"
           title="Delay alerts"
-          subtitle="A push token, your phone's platform, airport codes and duty hours. Not linked to your account, and deleted after the duty"
+          subtitle="A push token, your phone's platform, airport codes and duty hours. Not linked to your account, and deleted within two days of the duty"
         />
         <ListRow
           icon="create"
