@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 
+import { ColorsProvider } from "../src/design-system";
 import { DevApp } from "./DevApp";
 import { createDevStore } from "./devStore";
 
@@ -14,4 +15,4 @@ const { createDevServices } =
 const devStore = createDevStore();
 const services = createDevServices(devStore);
 
-registerRootComponent(() => createElement(DevApp, { services, devStore }));
+registerRootComponent(() => createElement(ColorsProvider, null, createElement(DevApp, { services, devStore })));

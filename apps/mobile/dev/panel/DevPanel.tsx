@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
 import { Card, CardHeader, spacing, StatusLine } from "../../src/design-system";
+import { useScheduleStore } from "../../src/features/schedule/scheduleStore";
 import type { Services } from "../../src/platform/services";
 import { BILLING_MODES, CALENDAR_MODES, NETWORK_MODES, TEST_LOGINS, type DevState, type DevStore } from "../devStore";
 import { buildSampleSchedule, SCHEDULE_NAMES } from "../sampleSchedules";
@@ -38,6 +39,12 @@ export function DevPanel({ services, devStore }: { services: Services; devStore:
     void services.syncSchedule();
   }
 
+  function selectSchedule(name: (typeof SCHEDULE_NAMES)[number], nowMs: number): void {
+    // These two change the current schedule. The others replace it, so its flown legs must not be kept.
+    if (name !== "rerouted" && name !== "empty") useScheduleStore.setState(useScheduleStore.getInitialState());
+    updateState({ calendarEvents: buildSampleSchedule(name, nowMs) });
+  }
+
   return (
     <ScrollView contentContainerStyle={{ gap: spacing.sm, padding: spacing.sm }}>
       {state.openedSystemScreen && (
@@ -51,7 +58,7 @@ export function DevPanel({ services, devStore }: { services: Services; devStore:
         <OptionGroup
           label="Sample schedule"
           options={SCHEDULE_NAMES}
-          onSelect={(name) => updateState({ calendarEvents: buildSampleSchedule(name, Date.now()) })}
+          onSelect={(name) => selectSchedule(name, Date.now())}
         />
         <PastedEventsField onPaste={(calendarEvents) => updateState({ calendarEvents })} />
       </Card>

@@ -4,11 +4,11 @@ import { waitForMode } from "./delay";
 
 export function createFetchStandIn(devStore: DevStore): Adapters["fetch"] {
   return async (url, init) => {
+    await waitForMode(devStore, "networkMode");
     const { networkMode } = devStore.getState();
     if (networkMode === "offline") throw new TypeError("Network request failed");
     if (networkMode === "failing")
       return new Response('{"code":"service_unavailable","message":"networkMode is failing"}', { status: 503 });
-    await waitForMode(devStore, "networkMode");
     return fetch(url, init);
   };
 }

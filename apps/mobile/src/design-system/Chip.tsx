@@ -39,6 +39,7 @@ export function ChipButton({ onPress, ...props }: ChipProps & { onPress: () => v
 const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, maxWidth: "100%", justifyContent: "center" },
   chip: {
+    flexShrink: 1,
     maxWidth: "100%",
     minHeight: 30,
     gap: 6,

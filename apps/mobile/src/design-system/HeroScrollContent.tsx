@@ -1,3 +1,4 @@
+import { useHeaderHeight } from "@react-navigation/elements";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -11,13 +12,11 @@ import { Text } from "./Text";
 import { durationsMs, sizes, spacing } from "./tokens";
 import { useColors } from "./useColors";
 
-export const NAVIGATION_BAR_HEIGHT = 60;
-
 interface HeroScrollContentProps {
   /** Edge-to-edge content that extends under the status bar. */
   hero: ReactNode;
   isHeroDark?: boolean;
-  /** Appears behind the transparent navigation header once the content scrolls. Omit on a screen without one. */
+  /** Appears behind the transparent navigation header once the content scrolls. */
   title?: string;
   /** Stays at the bottom of the screen. */
   footer?: ReactNode;
@@ -34,7 +33,7 @@ export function HeroScrollContent({ hero, isHeroDark, title, footer, children }:
     opacity: withTiming(isScrolled ? 1 : 0, { duration: durationsMs.press }),
   }));
   const barStyle = {
-    height: topInset + (title ? NAVIGATION_BAR_HEIGHT : 0),
+    height: Math.max(topInset, useHeaderHeight()),
     paddingTop: topInset,
     backgroundColor: colors.background,
     borderColor: colors.divider,

@@ -7,7 +7,7 @@ export { ConfirmSheet } from "./ConfirmSheet";
 export { EmptyState } from "./EmptyState";
 export { fontSources } from "./fonts";
 export { Gradient } from "./Gradient";
-export { HeroScrollContent, NAVIGATION_BAR_HEIGHT } from "./HeroScrollContent";
+export { HeroScrollContent } from "./HeroScrollContent";
 export { Icon, IconBadge, type IconName } from "./Icon";
 export { Column, Divider, Row } from "./layout";
 export { CheckMark, ListRow, RadioRow, RowGroup, SwitchRow } from "./ListRow";

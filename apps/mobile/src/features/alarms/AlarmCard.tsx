@@ -53,7 +53,7 @@ export function AlarmCard({ target, now, children }: AlarmCardProps): ReactEleme
         )}
         {alarm && (!hasDeparted || isAlarmActive(alarm, now)) && (
           <>
-            <Row wrap justify="space-between">
+            <Row gap="sm" justify="space-between">
               <AlarmStatusChip alarm={alarm} now={now} />
               <TextButton label="Change" accessibilityLabel="Change alarm" onPress={sheet.open} />
             </Row>

@@ -87,6 +87,11 @@ export function PickFormScreen({ route: { params }, navigation }: ScreenProps<"P
 
   const footer = (
     <>
+      {isSubmitted && !validation.success && (
+        <Text variant="captionStrong" color="error" align="center">
+          Check the fields marked in red.
+        </Text>
+      )}
       <ErrorBanner title="Couldn't post" error={error} />
       <Button label={params.pick ? "Save changes" : "Post pick"} isLoading={isPending} onPress={submitForm} />
     </>
@@ -121,7 +126,8 @@ export function PickFormScreen({ route: { params }, navigation }: ScreenProps<"P
         <ListRow
           icon="location"
           title={draft.location?.area ?? "Choose a location"}
-          subtitle="Search, see what's near you, or tap the map"
+          titleColor={fieldErrors.location && "error"}
+          subtitle="Search, near you, or tap the map"
           onPress={() => navigation.navigate("PickLocation", params)}
         />
       </RowGroup>

@@ -141,9 +141,7 @@ function PickList({ city, category }: { city: City; category: PickCategory }): R
         onRefresh={refetch}
         onEndReached={loadNextPage}
       />
-      {(hasPicks || isPending || isError) && (
-        <Button icon="add" {...addAction} style={[styles.addButton, { bottom }]} />
-      )}
+      {hasPicks && <Button icon="add" {...addAction} style={[styles.addButton, { bottom }]} />}
     </>
   );
 }

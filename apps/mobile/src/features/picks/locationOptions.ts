@@ -5,6 +5,8 @@ import { listNearbyPlaces, searchPlaces, type Place } from "../../geo/places";
 import type { SharedPick } from "./picksQuery";
 
 const MAX_OPTION_COUNT = 20;
+/** Many picks share one area, and would otherwise fill the list. */
+const MAX_NEARBY_PICK_COUNT = 8;
 const CITY_RADIUS_KM = 150;
 
 const KIND_LABELS: Record<Place["kind"], string> = { neighborhood: "Neighborhood", town: "Area", airport: "Airport" };
@@ -40,8 +42,17 @@ export function searchLocations(query: string, city: City, picks: SharedPick[]):
  */
 export function listLocationsByDistance(position: Coordinates, city: City, picks: SharedPick[]): LocationOption[] {
   const origin = getDistanceKm(position, city) <= CITY_RADIUS_KM ? position : city;
-  return [...listNearbyPlaces(origin, MAX_OPTION_COUNT).map(buildPlaceOption), ...picks.map(buildPickOption)]
-    .map((option) => ({ ...option, distanceKm: getDistanceKm(position, option.location) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm)
-    .slice(0, MAX_OPTION_COUNT);
+
+  function listNearest(options: LocationOption[], maxCount: number): LocationOption[] {
+    return options
+      .map((option) => ({ ...option, distanceKm: getDistanceKm(position, option.location) }))
+      .sort((a, b) => a.distanceKm - b.distanceKm)
+      .slice(0, maxCount);
+  }
+
+  const nearestPicks = listNearest(picks.map(buildPickOption), MAX_NEARBY_PICK_COUNT);
+  return listNearest(
+    [...listNearbyPlaces(origin, MAX_OPTION_COUNT).map(buildPlaceOption), ...nearestPicks],
+    MAX_OPTION_COUNT,
+  );
 }

@@ -1,8 +1,8 @@
+import { useHeaderHeight } from "@react-navigation/elements";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Column, Gradient, NAVIGATION_BAR_HEIGHT, radii, Row, sizes, spacing, Text } from "../../design-system";
+import { Column, Gradient, radii, Row, sizes, spacing, Text } from "../../design-system";
 import { formatDuration } from "../../format/durations";
 import { capitalizeText, joinParts } from "../../format/text";
 import { getAirportCity } from "../../geo/airports";
@@ -29,7 +29,7 @@ export function LayoverHeader({ forecast, weatherState, now }: LayoverHeaderProp
   const { layover } = forecast;
   const cityName = getAirportCity(layover.airport).name;
   const { formatDegrees } = useFormatter();
-  const paddingTop = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
+  const paddingTop = useHeaderHeight() + spacing.xs;
   const isInProgress = isLayoverInProgress(layover, now);
   const shownAt = isInProgress ? now : layover.startAt;
   const sample = findNearestSample(weatherState.weatherByAirport[layover.airport], shownAt);

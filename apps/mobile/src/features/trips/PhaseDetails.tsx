@@ -52,7 +52,7 @@ export function PhaseDetails({ phase, now }: { phase: TripPhase; now: Instant })
     case "home":
       return (
         <MetricRow>
-          <Metric label="Legs" value={String(phase.trip.legs.length)} />
+          <Metric label="Legs" value={String(phase.trip.legs.length)} minWidth={48} />
           <Metric label="Layovers" value={String(phase.trip.layovers.length)} />
           <Metric label="Block" value={formatDuration(getBlockTimeMs(phase.trip))} minWidth={HIGH_AND_LOW_WIDTH} />
         </MetricRow>
