@@ -1,14 +1,19 @@
 import { useEffect, useState, type ReactElement } from "react";
 
 import { Button, Card, CardHeader, ListRow, Text } from "../../src/design-system";
-import { listActiveAlarms } from "../../src/features/alarms/alarm";
+import { listActiveAlarms, type Alarm } from "../../src/features/alarms/alarm";
 import { saveAlarm, useAlarms } from "../../src/features/alarms/alarmStore";
 import { formatInZone } from "../../src/format/dates";
 import { getDeviceTimeZone } from "../../src/platform/deviceTimeZone";
 import type { NotificationRequest } from "../../src/platform/interfaces";
 import type { Services } from "../../src/platform/services";
-import { toIsoString } from "../../src/time/instant";
+import { addMillis } from "../../src/time/instant";
 import { useNow } from "../../src/time/useNow";
+
+/** A sync would move a scheduled alarm back to its wake time, so it is marked as snoozed. */
+function ringAlarm(alarm: Alarm): void {
+  saveAlarm({ ...alarm, state: "snoozed", fireAt: addMillis(Date.now(), 2_000) });
+}
 
 /** Lists what the schedulers hold, whether they are stand-ins or the phone's own. */
 export function NotificationsCard({ services }: { services: Services }): ReactElement {
@@ -38,7 +43,7 @@ export function NotificationsCard({ services }: { services: Services }): ReactEl
         label="Ring next alarm"
         variant="secondary"
         isDisabled={!nextAlarm}
-        onPress={() => nextAlarm && saveAlarm({ ...nextAlarm, fireAt: toIsoString(now) })}
+        onPress={() => nextAlarm && ringAlarm(nextAlarm)}
       />
     </Card>
   );

@@ -18,6 +18,7 @@ import {
   useBottomInset,
   useColors,
 } from "../../design-system";
+import { formatDuration } from "../../format/durations";
 import { formatCount, joinParts } from "../../format/text";
 import { getAirportCity } from "../../geo/airports";
 import type { AlarmResponse } from "../../platform/interfaces";
@@ -85,6 +86,12 @@ export function RingingScreen({ alarm, now }: { alarm: Alarm; now: Instant }): R
   );
 }
 
+function formatVanCountdown(vanLabel: string, durationMs: number): string {
+  if (durationMs <= 0) return "Time to go";
+  const minutes = Math.ceil(durationMs / MINUTE_MS);
+  return `${vanLabel} in ${minutes <= 90 ? formatCount(minutes, "minute") : formatDuration(durationMs)}`;
+}
+
 function MorningSummary({ alarm, airport, now }: { alarm: Alarm; airport: string; now: Instant }): ReactElement {
   const { formatTime, formatTemperature } = useFormatter();
   const backgroundColor = useColors().gradientHighlight;
@@ -94,12 +101,11 @@ function MorningSummary({ alarm, airport, now }: { alarm: Alarm; airport: string
     sample &&
     `${getConditionStyle(sample).label.toLowerCase()}, ${formatTemperature(sample.tempC)}, feels like ${formatTemperature(sample.feelsC ?? sample.tempC)}`;
   const vanLabel = target && !target.arriveAt ? "Leave" : "Van";
-  const minutesToVan = Math.ceil(getDurationMs(now, alarm.vanAt) / MINUTE_MS);
 
   return (
     <Column gap="xs">
       <Text role="heading" variant="headline" color="onGradient" align="center">
-        {minutesToVan > 0 ? `${vanLabel} in ${formatCount(minutesToVan, "minute")}` : "Time to go"}
+        {formatVanCountdown(vanLabel, getDurationMs(now, alarm.vanAt))}
       </Text>
       {alarm.wasMoved && (
         <Text variant="bodyStrong" color="accent" align="center">
