@@ -25,7 +25,7 @@ export interface DevState {
   /** Null makes the position request fail. */
   position: Coordinates | null;
   notificationPermission: PermissionStatus;
-  hasExactAlarmAccess: boolean;
+  isAlarmAllowed: boolean;
   isSchedulingFailing: boolean;
   pendingReminders: ReminderRequest[];
   pendingAlarms: AlarmRequest[];
@@ -56,7 +56,7 @@ export function createDevStore(overrides: Partial<DevState> = {}): DevStore {
     locationPermission: "undetermined",
     position: { lat: 39.74817, lon: -104.99563 },
     notificationPermission: "undetermined",
-    hasExactAlarmAccess: true,
+    isAlarmAllowed: true,
     isSchedulingFailing: false,
     pendingReminders: [],
     pendingAlarms: [],

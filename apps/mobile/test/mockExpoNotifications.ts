@@ -13,6 +13,7 @@ export function mockExpoNotifications() {
     getAllScheduledNotificationsAsync: jest.fn(async () => []),
     getDevicePushTokenAsync: jest.fn(),
     getLastNotificationResponse: jest.fn(() => null),
+    getPermissionsAsync: jest.fn(),
     getPresentedNotificationsAsync: jest.fn(async () => []),
     scheduleNotificationAsync: jest.fn(),
     setNotificationCategoryAsync: jest.fn(),

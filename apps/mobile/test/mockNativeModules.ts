@@ -13,13 +13,20 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 jest.mock("@gorhom/bottom-sheet", () => {
   const mock = require("@gorhom/bottom-sheet/mock");
-  // The library's mock does not report dismissal.
+  const { Portal, PortalProvider } = require("@gorhom/portal");
+  const { jsx } = require("react/jsx-runtime");
+
+  // The library's mock neither reports dismissal nor renders through the provider's portal.
   class BottomSheetModal extends mock.BottomSheetModal {
     dismiss() {
       this.props.onDismiss();
     }
+
+    render() {
+      return jsx(Portal, { children: jsx("View", { children: this.props.children }) });
+    }
   }
-  return { ...mock, BottomSheetModal };
+  return { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
 
 jest.mock("expo-crypto", () => {

@@ -23,7 +23,7 @@ const SETTINGS = [
   { key: "calendarPermission", label: "Calendar permission", options: PERMISSION_STATUSES },
   { key: "notificationPermission", label: "Notification permission", options: PERMISSION_STATUSES },
   { key: "locationPermission", label: "Location permission", options: PERMISSION_STATUSES },
-  { key: "hasExactAlarmAccess", label: "Exact alarm access", options: [true, false] },
+  { key: "isAlarmAllowed", label: "Exact alarm access", options: [true, false] },
   { key: "isSchedulingFailing", label: "Scheduling fails", options: [false, true] },
   { key: "calendarMode", label: "Calendar", options: CALENDAR_MODES },
   { key: "isSecureStorageFailing", label: "Secure storage fails", options: [false, true] },

@@ -41,8 +41,8 @@ export function createNotificationSchedulerStandIn(devStore: DevStore): Notifica
 export function createAlarmSchedulerStandIn(devStore: DevStore): AlarmScheduler {
   return {
     ...createSchedulerStandIn(devStore, "pendingAlarms"),
-    hasExactAlarmAccess: async () => devStore.getState().hasExactAlarmAccess,
-    openExactAlarmSettings: async () => devStore.setState({ openedSystemScreen: "exact alarm settings" }),
+    isAlarmAllowed: async () => devStore.getState().isAlarmAllowed,
+    openAlarmSettings: async () => devStore.setState({ openedSystemScreen: "alarm settings" }),
     onResponse: () => undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { io, type Socket } from "socket.io-client";
 
-import { ApiError, handleRefusal, REQUEST_TIMEOUT_MS, type ApiClientOptions } from "./client";
+import { ApiError, handleErrorResponse, REQUEST_TIMEOUT_MS, type ApiClientOptions } from "./client";
 import type { Schemas } from "./types";
 
 const MAX_RECONNECT_DELAY_MS = 10_000;
@@ -50,7 +50,7 @@ export function connectToRoom(options: ApiClientOptions, roomId: string, listene
     const acknowledgement = await request.catch((error: Error) => {
       throw new ApiError("network_error", error.message);
     });
-    if (!acknowledgement.ok) throw handleRefusal(acknowledgement.error, sessionToken, options);
+    if (!acknowledgement.ok) throw handleErrorResponse(acknowledgement.error, sessionToken, options);
     if (acknowledgement.message) listeners.onMessage(acknowledgement.message);
   }
 
@@ -67,7 +67,7 @@ export function connectToRoom(options: ApiClientOptions, roomId: string, listene
     );
   });
   socket.on("connect_error", (error: Error & { data?: Schemas["ErrorBody"] }) => {
-    if (error.data) handleRefusal(error.data, sessionToken, options);
+    if (error.data) handleErrorResponse(error.data, sessionToken, options);
     handleDisconnect();
   });
   socket.on("disconnect", handleDisconnect);

@@ -30,7 +30,7 @@ export interface ApiClientOptions {
 }
 
 /** Converts a refusal to an error, and reports it if it ends the session. A late reply to an old token does not. */
-export function handleRefusal(
+export function handleErrorResponse(
   { code, message }: Schemas["ErrorBody"],
   sentToken: string | null,
   options: ApiClientOptions,
@@ -58,7 +58,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       });
       // The body is read here so that the timeout covers it.
       const body = await response.text();
-      if (!response.ok) throw handleRefusal(JSON.parse(body) as Schemas["ErrorBody"], sessionToken, options);
+      if (!response.ok) throw handleErrorResponse(JSON.parse(body) as Schemas["ErrorBody"], sessionToken, options);
       return new Response(body || null, { status: response.status });
     } catch (error) {
       throw error instanceof ApiError ? error : new ApiError("network_error", String(error));

@@ -8,7 +8,8 @@ interface CityMutationOptions<Result> {
   cityId: string;
   sendRequest: (api: ApiClient) => Promise<Result>;
   confirmation: string;
-  deleteDraft?: () => void;
+  /** Called after every successful write, for example to delete its draft. */
+  updateStores?: () => void;
   /** Not called if the user has left the form in the meantime. */
   onSuccess: (result: Result) => void;
 }
@@ -18,7 +19,7 @@ export function useCityMutation<Result>({
   cityId,
   sendRequest,
   confirmation,
-  deleteDraft,
+  updateStores,
   onSuccess,
 }: CityMutationOptions<Result>): { mutate: () => void; error: Error | null; isPending: boolean } {
   const { api, queryClient } = useServices();
@@ -27,7 +28,7 @@ export function useCityMutation<Result>({
     async onSuccess() {
       void queryClient.invalidateQueries({ queryKey: ["api", "rewards"] });
       await queryClient.invalidateQueries({ queryKey: ["api", "city", cityId], refetchType: "all" });
-      deleteDraft?.();
+      updateStores?.();
       showToast(confirmation);
     },
   });

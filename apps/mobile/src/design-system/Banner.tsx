@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 
 import { TextButton, type Action } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -20,6 +20,11 @@ interface BannerProps {
 export function Banner({ tone, icon = "alert-circle", title, message, actions, children }: BannerProps): ReactElement {
   const { background, foreground } = tones[tone];
   const isUrgent = tone === "error" || tone === "alert";
+
+  useEffect(() => {
+    // `aria-live` has no effect on iOS.
+    if (isUrgent && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(title);
+  }, [isUrgent, title]);
 
   return (
     <Row

@@ -1,12 +1,13 @@
 import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import { createContext, useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "./Banner";
 import { IconButton } from "./Button";
 import { Column, Row } from "./layout";
 import { SheetBackdrop, SheetBackground, SheetHandle } from "./sheetParts";
+import { registerOpenSheet } from "./SheetProvider";
 import { Text } from "./Text";
 import { durationsMs, sizes, spacing } from "./tokens";
 import { useColors } from "./useColors";
@@ -60,7 +61,12 @@ export function Sheet({
     if (modalRef.current) onClose();
   }
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    // A sheet ignores a keyboard that was already open, and would appear behind it.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return registerOpenSheet();
+  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", requestClose);

@@ -15,6 +15,7 @@ export { Figure, Metric, MetricRow } from "./Metric";
 export { HasTabBarContext, Screen, ScrollContent, useBottomInset } from "./Screen";
 export { SegmentedControl } from "./SegmentedControl";
 export { Sheet } from "./Sheet";
+export { SheetProvider } from "./SheetProvider";
 export { Skeleton, SkeletonCards } from "./Skeleton";
 export { copyText, openUrl, playSelectionHaptic, playSuccessHaptic } from "./systemActions";
 export { Stepper } from "./Stepper";

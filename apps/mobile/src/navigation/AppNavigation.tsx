@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
-import { useColors } from "../design-system";
+import { SheetProvider, useColors } from "../design-system";
 import { AlarmOverlay } from "../features/alarms/AlarmOverlay";
 import { useServices } from "../platform/services";
 import { openLink } from "./openLink";
@@ -29,9 +28,9 @@ export function AppNavigation(): ReactElement {
   return (
     <AlarmOverlay>
       <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </AlarmOverlay>
   );

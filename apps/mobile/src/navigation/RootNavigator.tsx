@@ -48,6 +48,7 @@ export function RootNavigator(): ReactElement {
         animation: isMotionReduced ? "none" : "default",
         headerShadowVisible: false,
         headerBackVisible: false,
+        headerLeftBackgroundVisible: false,
         headerTitleAlign: "center",
         headerTitleStyle: {
           fontFamily: typography.title.fontFamily,

@@ -124,8 +124,9 @@ export interface AlarmResponse {
 }
 
 export interface AlarmScheduler extends Scheduler<AlarmRequest> {
-  hasExactAlarmAccess(): Promise<boolean>;
-  openExactAlarmSettings(): Promise<void>;
+  /** False on Android without exact-alarm access, or with the alarm's notification channel blocked. */
+  isAlarmAllowed(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Registers the handler of the notification's buttons. Call it once, while the entry point loads. */
   onResponse(handler: (response: AlarmResponse) => Promise<void>): void;
 }

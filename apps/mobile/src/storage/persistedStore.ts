@@ -93,6 +93,11 @@ export async function loadStores(): Promise<boolean> {
   return unreadableStores.size === 0;
 }
 
+export async function isFirstLaunch(): Promise<boolean> {
+  const storedKeys = await AsyncStorage.getAllKeys();
+  return !registeredStores.some(({ key }) => storedKeys.includes(key));
+}
+
 /** Deletes the stores that the last `loadStores` could not read, and keeps the others. */
 export async function deleteUnreadableStores(): Promise<void> {
   await Promise.all([...unreadableStores].map((store) => AsyncStorage.removeItem(store.key)));

@@ -1,5 +1,5 @@
-import { listAlarmNotices, type AlarmNotice } from "../features/alarms/alarmNotices";
-import { applyAlarmResponse, saveAlarm, useAlarmStore } from "../features/alarms/alarmStore";
+import { describeAlarmNotice, listAlarmNotices, type AlarmNotice } from "../features/alarms/alarmNotices";
+import { applyAlarmResponse, recordNoticeKey, useAlarmStore } from "../features/alarms/alarmStore";
 import { indexAlarmTargets } from "../features/alarms/alarmTargets";
 import { getProfile } from "../features/profile/profileStore";
 import { useScheduleStore } from "../features/schedule/scheduleStore";
@@ -8,14 +8,10 @@ import type { AlarmResponse } from "../platform/interfaces";
 import type { Services } from "../platform/services";
 
 function listUnsentNotices(): AlarmNotice[] {
-  const { schedule, homeAirports } = useScheduleStore.getState();
-  const notices = listAlarmNotices(
-    useAlarmStore.getState().alarms,
-    indexAlarmTargets(schedule.trips, homeAirports),
-    createFormatter(getProfile()),
-    Date.now(),
-  );
-  return notices.filter(({ key, alarm }) => key !== alarm.sentNoticeKey);
+  const { schedule, homeAirports, changes } = useScheduleStore.getState();
+  const targetsById = indexAlarmTargets(schedule.trips, homeAirports);
+  const notices = listAlarmNotices(useAlarmStore.getState().alarms, targetsById, changes, Date.now());
+  return notices.filter(({ key, alarm }) => !alarm.sentNoticeKeys.includes(key));
 }
 
 /** Runs a whole sync, and notifies the user of each change that affects an alarm. Resolves to whether it could run. */
@@ -23,9 +19,11 @@ export async function runBackgroundSync(services: Services): Promise<boolean> {
   if (!(await services.hydrateState())) return false;
 
   await services.syncSchedule();
-  for (const { key, alarm, title, message } of listUnsentNotices()) {
-    saveAlarm({ ...alarm, sentNoticeKey: key });
-    await services.notificationScheduler.showNow({ id: key, title, body: message, link: "trips" });
+  for (const notice of listUnsentNotices()) {
+    const { alarm, key } = notice;
+    const { title, message } = describeAlarmNotice(notice, createFormatter(getProfile()));
+    await services.notificationScheduler.showNow({ id: `${alarm.id} ${key}`, title, body: message, link: "trips" });
+    recordNoticeKey(alarm.id, "sentNoticeKeys", key);
   }
 
   // The system suspends the app when this resolves, so the network steps and their effect on reminders are awaited.

@@ -1,7 +1,7 @@
 import type { DateTime } from "luxon";
 
 import { getSessionToken } from "../features/account/sessionStore";
-import { syncDelayWatches } from "../features/delays/syncDelayWatches";
+import { deleteDelayWatches, syncDelayWatches } from "../features/delays/syncDelayWatches";
 import { buildHotelsQuery } from "../features/hotels/sharedHotels";
 import { PICK_CATEGORIES } from "../features/picks/categories";
 import { buildPicksQuery } from "../features/picks/picksQuery";
@@ -56,6 +56,8 @@ export async function exchangeServerData(clients: Clients, now: DateTime<true>):
   const steps = [refreshEntitlement(clients)];
   if (isEntitled(useEntitlementStore.getState(), now)) {
     steps.push(syncDelayWatches(clients, now), ...prefetchWeather(clients, now), ...prefetchCityContent(clients, now));
+  } else {
+    steps.push(deleteDelayWatches(clients));
   }
   await Promise.allSettled(steps);
 }

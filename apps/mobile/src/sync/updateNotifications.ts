@@ -12,10 +12,13 @@ import { getProfile } from "../features/profile/profileStore";
 import { getTrips, useScheduleStore } from "../features/schedule/scheduleStore";
 import { isEntitled, useEntitlementStore } from "../features/subscription/entitlementStore";
 import { getCachedWeather } from "../features/weather/weatherQuery";
+import type { NotificationScheduler, ReminderRequest } from "../platform/interfaces";
 import type { Clients } from "../platform/services";
-import { isBefore } from "../time/instant";
+import { getDurationMs, HOUR_MS, isBefore } from "../time/instant";
 import { planNotifications } from "./planNotifications";
 import { reconcileNotifications } from "./reconcileNotifications";
+
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 
 function updateStoredAlarms(now: DateTime<true>): Alarm[] {
   const { schedule, homeAirports } = useScheduleStore.getState();
@@ -30,6 +33,18 @@ function updateStoredAlarms(now: DateTime<true>): Alarm[] {
   return alarms;
 }
 
+/** Android can deliver a reminder some minutes after `fireAt`, so one that has just become due is left pending. */
+async function reconcileReminders(
+  scheduler: NotificationScheduler,
+  planned: ReminderRequest[],
+  now: DateTime<true>,
+): Promise<void> {
+  const dueReminders = (await scheduler.listPending()).filter(
+    ({ fireAt }) => !isBefore(now, fireAt) && getDurationMs(fireAt, now) < MAX_DELIVERY_DELAY_MS,
+  );
+  await reconcileNotifications(scheduler, [...dueReminders, ...planned], now);
+}
+
 function hasSucceeded(operation: Promise<void>): Promise<boolean> {
   return operation.then(
     () => true,
@@ -41,7 +56,7 @@ function hasSucceeded(operation: Promise<void>): Promise<boolean> {
 export async function updateNotifications(clients: Clients, now: DateTime<true>): Promise<void> {
   const { notificationScheduler, alarmScheduler } = clients;
   const permission = await notificationScheduler.getPermission();
-  const hasExactAlarmAccess = await alarmScheduler.hasExactAlarmAccess();
+  const isAlarmAllowed = await alarmScheduler.isAlarmAllowed();
 
   const previousTimes = usePackingStore.getState().reminderTimesByTripId;
   const sentTimes = Object.fromEntries(Object.entries(previousTimes).filter(([, fireAt]) => !isBefore(now, fireAt)));
@@ -56,7 +71,7 @@ export async function updateNotifications(clients: Clients, now: DateTime<true>)
   });
 
   // Reminders go first, so that those that no longer fit make room for alarms.
-  if (await hasSucceeded(reconcileNotifications(notificationScheduler, plan.reminders, now))) {
+  if (await hasSucceeded(reconcileReminders(notificationScheduler, plan.reminders, now))) {
     const reminderTimesByTripId = {
       ...sentTimes,
       ...Object.fromEntries(plan.reminders.map(({ id, fireAt }) => [id, fireAt])),
@@ -65,6 +80,6 @@ export async function updateNotifications(clients: Clients, now: DateTime<true>)
   }
   const hasAlarmError = !(await hasSucceeded(reconcileNotifications(alarmScheduler, plan.alarms, now)));
 
-  const status = { permission, hasExactAlarmAccess, hasAlarmError };
+  const status = { permission, isAlarmAllowed, hasAlarmError };
   if (!shallow(status, useNotificationStatus.getState())) useNotificationStatus.setState(status);
 }

@@ -2,7 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
 import { hasErrorCode } from "../../api/client";
-import { ERROR_MESSAGES, ErrorBanner } from "../../api/ErrorBanner";
+import { ErrorBanner } from "../../api/ErrorBanner";
+import { ERROR_MESSAGES } from "../../api/errorMessages";
 import { Banner, Button, ConfirmSheet, HeroScrollContent, ListRow, Column, BrandHero } from "../../design-system";
 import type { IdentityCredential } from "../../platform/interfaces";
 import { useServices } from "../../platform/services";

@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 import type { SessionErrorCode } from "../../api/client";
 import type { SecureStorage } from "../../platform/interfaces";
+import { isFirstLaunch } from "../../storage/persistedStore";
 import { getProfile } from "../profile/profileStore";
 
 const SESSION_TOKEN_KEY = "sessionToken";
@@ -19,9 +20,10 @@ export function getSessionToken(): string | null {
 }
 
 export async function loadSession(secureStorage: SecureStorage): Promise<void> {
-  // Keychain values survive a reinstall on iOS, and the profile does not.
-  if (getProfile().crewId === null) await secureStorage.clear();
-  useSession.setState({ sessionToken: await secureStorage.getItem(SESSION_TOKEN_KEY), errorCode: null });
+  // Keychain values survive a reinstall on iOS, and the stores do not.
+  if (await isFirstLaunch()) await secureStorage.clear();
+  const sessionToken = getProfile().crewId === null ? null : await secureStorage.getItem(SESSION_TOKEN_KEY);
+  useSession.setState({ sessionToken, errorCode: null });
 }
 
 export async function startSession(secureStorage: SecureStorage, sessionToken: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { buildTripEvents } from "../../../dev/buildTripEvents";
 import { pressButton } from "../../../test/interactions";
 import { resumeApp } from "../../../test/renderApp";
 import { FIRE_AT, renderWithAlarm } from "../../../test/renderWithAlarm";
@@ -21,6 +22,7 @@ it("moves the alarm for an earlier report and says so", async () => {
 
 it.each([
   ["a later report", buildSampleTripEvents({ denverDelayMinutes: 120 }), "Report in Denver is later"],
+  ["a dropped next leg", buildSampleTripEvents().slice(0, 2), "Keep your Denver alarm?"],
   ["an empty calendar", [], "Keep your Denver alarm?"],
 ])("keeps the alarm and asks after %s", async (_description, calendarEvents, expectedTitle) => {
   const { listAlarmTimes } = await renderAfterChange(calendarEvents);
@@ -43,4 +45,31 @@ it("lists a kept alarm whose layover is gone", async () => {
   await pressButton("Keep alarm");
 
   expect(screen.getByText("Alarm at 05:30")).toBeOnTheScreen();
+});
+
+it("asks again when a layover that returned is removed a second time", async () => {
+  const { devStore } = await renderAfterChange([]);
+  await pressButton("Keep alarm");
+
+  for (const calendarEvents of [buildSampleTripEvents(), []]) {
+    devStore.setState({ calendarEvents });
+    await resumeApp();
+  }
+
+  expect(await screen.findByText("Keep your Denver alarm?")).toBeOnTheScreen();
+});
+
+it("warns about a duty that is added inside the layover, before the alarm", async () => {
+  const addedEvents = buildTripEvents(
+    [
+      ["DL7", "DEN-COS", 30, 40],
+      ["DL8", "COS-DEN", 30, 40],
+    ],
+    Date.parse("2027-02-10T03:30:00Z"),
+  );
+
+  const { listAlarmTimes } = await renderAfterChange([...buildSampleTripEvents(), ...addedEvents]);
+
+  expect(await screen.findByText(/You now also report Tue 20:30, and no alarm is set/)).toBeOnTheScreen();
+  expect(listAlarmTimes()).toEqual([FIRE_AT]);
 });

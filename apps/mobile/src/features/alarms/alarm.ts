@@ -27,24 +27,24 @@ export const alarmSchema = z.object({
   snoozeCount: z.int(),
   /** Ringing is derived from `fireAt`, because the app may not be running when it starts. */
   state: z.enum(["scheduled", "snoozed", "done"]),
-  /** True from an automatic move until the user acknowledges it. */
+  /** True once an earlier report has moved the alarm. */
   wasMoved: z.boolean(),
-  /** The key of the `AlarmNotice` that the user answered by keeping the alarm. */
-  acknowledgedNoticeKey: z.string().nullable(),
-  /** The key of the last `AlarmNotice` that a background sync sent as a notification. */
-  sentNoticeKey: z.string().nullable(),
+  /** The keys of each `AlarmNotice` that the user has answered. */
+  acknowledgedNoticeKeys: z.array(z.string()),
+  /** The keys of each `AlarmNotice` that a background sync has sent as a notification. */
+  sentNoticeKeys: z.array(z.string()),
 });
 
 export type Alarm = z.infer<typeof alarmSchema>;
 
-export function createAlarm(fields: Omit<Alarm, "snoozeCount" | "state" | "wasMoved" | `${string}NoticeKey`>): Alarm {
+export function createAlarm(fields: Omit<Alarm, "snoozeCount" | "state" | "wasMoved" | `${string}NoticeKeys`>): Alarm {
   return {
     ...fields,
     snoozeCount: 0,
     state: "scheduled",
     wasMoved: false,
-    acknowledgedNoticeKey: null,
-    sentNoticeKey: null,
+    acknowledgedNoticeKeys: [],
+    sentNoticeKeys: [],
   };
 }
 

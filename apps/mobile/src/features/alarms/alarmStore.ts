@@ -44,6 +44,15 @@ export function saveAlarm(alarm: Alarm): void {
   useAlarmStore.setState(({ alarms }) => ({ alarms: [...alarms.filter(({ id }) => id !== alarm.id), alarm] }));
 }
 
+export function recordNoticeKey(
+  alarmId: string,
+  field: "acknowledgedNoticeKeys" | "sentNoticeKeys",
+  key: string,
+): void {
+  const alarm = useAlarmStore.getState().alarms.find(({ id }) => id === alarmId);
+  if (alarm) saveAlarm({ ...alarm, [field]: [...alarm[field], key] });
+}
+
 export function deleteAlarm(alarmId: string): void {
   useAlarmStore.setState(({ alarms }) => ({ alarms: alarms.filter(({ id }) => id !== alarmId) }));
 }

@@ -1,7 +1,7 @@
 import { buildAlarm, buildTrip, parseInstant } from "../../../test/builders";
 import { START_TIME } from "../../../test/clock";
 import { indexAlarmTargets } from "./alarmTargets";
-import { updateAlarms } from "./updateAlarms";
+import { postponeAlarm, updateAlarms } from "./updateAlarms";
 
 function toDenverInstant(time) {
   return new Date(`2027-02-10T${time}-07:00`).toISOString().replace(".000", "");
@@ -75,4 +75,44 @@ it("keeps the alarm when a changed wake lead would put it in the past", () => {
 
 it("keeps an alarm's own lead when the profile's changes", () => {
   expect(updateAlarm(buildAlarm({ customLeadMin: 60 }), { wakeLeadMin: 45 }).fireAt).toBe(toDenverInstant("05:15"));
+});
+
+it("does not ring again for a user who has dismissed it and taken the van", () => {
+  const alarm = buildAlarm({ state: "done" });
+
+  expect(updateAlarm(alarm, { report: "06:55", now: toDenverInstant("07:40") })).toBe(alarm);
+});
+
+it("stays with its own report when an earlier duty takes over its target's ID", () => {
+  const [, target] = indexAlarmTargets([buildTrip()], ["ATL"]).values();
+  const targets = [
+    { ...target, reportAt: "2027-02-09T14:00:00Z" },
+    { ...target, id: "second-duty" },
+  ];
+
+  const alarms = updateAlarms(
+    [buildAlarm()],
+    new Map(targets.map((item) => [item.id, item])),
+    60,
+    parseInstant(START_TIME),
+  );
+
+  expect(alarms).toEqual([buildAlarm({ id: "second-duty" })]);
+});
+
+it("attaches to the end of a trip that has lost its next leg", () => {
+  const trip = { id: "trip-1", legs: buildTrip().legs.slice(0, 1), layovers: [] };
+
+  const alarms = updateAlarms([buildAlarm()], indexAlarmTargets([trip], ["ATL"]), 60, parseInstant(START_TIME));
+
+  expect(alarms).toEqual([buildAlarm({ id: "trip-1-end" })]);
+});
+
+it("postpones a snoozed alarm to its full lead, with its snoozes restored", () => {
+  const snoozed = buildAlarm({ state: "snoozed", snoozeCount: 3, fireAt: toDenverInstant("05:42") });
+
+  expect(postponeAlarm(snoozed, toDenverInstant("11:00"), 60)).toMatchObject({
+    fireAt: toDenverInstant("09:15"),
+    snoozeCount: 0,
+  });
 });

@@ -1,33 +1,13 @@
 import type { DateTime } from "luxon";
 
-import { getAirport } from "../../geo/airports";
-import {
-  addMillis,
-  DAY_MS,
-  getDurationMs,
-  HOUR_MS,
-  isBefore,
-  MINUTE_MS,
-  toIsoString,
-  toMillis,
-} from "../../time/instant";
-import { IMMEDIATE_RING_DELAY_MS, isAlarmActive, type Alarm } from "./alarm";
+import { addMillis, DAY_MS, getDurationMs, isBefore, MINUTE_MS, toIsoString, toMillis } from "../../time/instant";
+import { createAlarm, IMMEDIATE_RING_DELAY_MS, isAlarmActive, type Alarm } from "./alarm";
+import { REMOVAL_NOTICE_KEY } from "./alarmNotices";
 import type { AlarmTarget } from "./alarmTargets";
+import { reattachAlarms } from "./reattachAlarms";
 import { DEFAULT_VAN_OFFSET_MS } from "./vanTime";
 
 const ALARM_RETENTION_MS = DAY_MS;
-const MAX_REATTACH_DISTANCE_MS = 12 * HOUR_MS;
-
-/** Finds the target that replaced the alarm's own, as when a trip is swapped or a reroute gains its next leg. */
-function findReplacementTarget(alarm: Alarm, candidates: AlarmTarget[]): AlarmTarget | undefined {
-  const cityId = alarm.airport && getAirport(alarm.airport).cityId;
-  return candidates.find(
-    ({ airport, reportAt }) =>
-      getAirport(airport).cityId === cityId &&
-      reportAt &&
-      Math.abs(getDurationMs(alarm.vanAt, reportAt)) <= MAX_REATTACH_DISTANCE_MS,
-  );
-}
 
 /** Returns how much earlier the van must be for `reportAt`, or a value of zero or less. */
 function getRequiredAdvanceMs(alarm: Alarm, reportAt: string): number {
@@ -46,7 +26,8 @@ function applyEarlierReport(
   wakeLeadMin: number,
   now: DateTime<true>,
 ): Alarm {
-  if (!leg || !reportAt || !isBefore(now, leg.departAt)) return alarm;
+  const hasLeft = !isAlarmActive(alarm, now) && !isBefore(now, alarm.vanAt);
+  if (!leg || !reportAt || hasLeft || !isBefore(now, leg.departAt)) return alarm;
 
   const advanceMs = getRequiredAdvanceMs(alarm, reportAt);
   if (advanceMs <= 0) return alarm.reportAt ? alarm : { ...alarm, reportAt };
@@ -72,29 +53,42 @@ function applyWakeLead(alarm: Alarm, wakeLeadMin: number, now: DateTime<true>): 
   return isMovable && fireAt !== alarm.fireAt ? { ...alarm, fireAt } : alarm;
 }
 
-/** Applies the schedule and the wake lead. The schedule never cancels or delays an alarm. Unchanged alarms keep their identity. */
+/** Makes a second removal of the alarm's target ask and notify again. */
+function clearRemovalNotice(alarm: Alarm): Alarm {
+  const { acknowledgedNoticeKeys, sentNoticeKeys } = alarm;
+  if (![...acknowledgedNoticeKeys, ...sentNoticeKeys].includes(REMOVAL_NOTICE_KEY)) return alarm;
+
+  const omitRemovalKey = (keys: string[]): string[] => keys.filter((key) => key !== REMOVAL_NOTICE_KEY);
+  return {
+    ...alarm,
+    acknowledgedNoticeKeys: omitRemovalKey(acknowledgedNoticeKeys),
+    sentNoticeKeys: omitRemovalKey(sentNoticeKeys),
+  };
+}
+
+/** Applies the schedule and the wake lead. Unchanged alarms keep their identity. */
 export function updateAlarms(
   alarms: Alarm[],
   targetsById: Map<string, AlarmTarget>,
   wakeLeadMin: number,
   now: DateTime<true>,
 ): Alarm[] {
-  const freeTargetsById = new Map(targetsById);
-  alarms.forEach(({ id }) => freeTargetsById.delete(id));
+  const recentAlarms = alarms.filter(({ vanAt }) => getDurationMs(vanAt, now) < ALARM_RETENTION_MS);
 
-  function reattachAlarm(alarm: Alarm): Alarm {
-    if (targetsById.has(alarm.id) || !isAlarmActive(alarm, now) || !isBefore(now, alarm.fireAt)) return alarm;
-    const replacement = findReplacementTarget(alarm, [...freeTargetsById.values()]);
-    if (!replacement) return alarm;
-    freeTargetsById.delete(replacement.id);
-    return { ...alarm, id: replacement.id };
-  }
+  return reattachAlarms(recentAlarms, targetsById, now).map((alarm) => {
+    const target = targetsById.get(alarm.id);
+    const updated = target?.reportAt ? applyEarlierReport(clearRemovalNotice(alarm), target, wakeLeadMin, now) : alarm;
+    return applyWakeLead(updated, wakeLeadMin, now);
+  });
+}
 
-  return alarms
-    .filter(({ vanAt }) => getDurationMs(vanAt, now) < ALARM_RETENTION_MS)
-    .map(reattachAlarm)
-    .map((alarm) => {
-      const target = targetsById.get(alarm.id);
-      return applyWakeLead(target ? applyEarlierReport(alarm, target, wakeLeadMin, now) : alarm, wakeLeadMin, now);
-    });
+/** Returns the alarm moved by as much as report has moved to the later `reportAt`, with its snoozes restored. */
+export function postponeAlarm(alarm: Alarm, reportAt: string, wakeLeadMin: number): Alarm {
+  const moved = createAlarm({
+    ...alarm,
+    reportAt,
+    vanAt: addMillis(alarm.vanAt, getDurationMs(alarm.reportAt ?? reportAt, reportAt)),
+  });
+  const wakeAt = getWakeTime(moved, wakeLeadMin);
+  return isBefore(alarm.fireAt, wakeAt) ? { ...moved, fireAt: wakeAt } : moved;
 }

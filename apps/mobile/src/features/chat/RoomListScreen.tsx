@@ -1,24 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import {
-  Chip,
-  Column,
-  EmptyState,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionLabel,
-  StatusLine,
-  VirtualList,
-} from "../../design-system";
-import { formatEpochDay } from "../../format/dates";
+import { Column, EmptyState, RowGroup, Screen, SectionLabel, StatusLine, VirtualList } from "../../design-system";
 import { getAirportCity } from "../../geo/airports";
 import { useNow } from "../../time/useNow";
 import { formatTripDates } from "../schedule/formatTrip";
 import { useTrips } from "../schedule/scheduleStore";
 import { listUpcomingLayovers } from "../schedule/tripQueries";
-import { listRooms, type Room } from "./rooms";
+import { RoomRow } from "./RoomRow";
+import { listRooms } from "./rooms";
 
 export function RoomListScreen(): ReactElement {
   const navigation = useNavigation();
@@ -59,20 +49,5 @@ export function RoomListScreen(): ReactElement {
         )}
       />
     </Screen>
-  );
-}
-
-export function RoomRow({ room, title }: { room: Room; title: string }): ReactElement {
-  const navigation = useNavigation();
-  const { id, airport, epochDay, isCurrent } = room;
-
-  return (
-    <ListRow
-      icon="chatbubbles"
-      title={title}
-      subtitle={formatEpochDay(epochDay)}
-      accessory={isCurrent ? <Chip tone="success" label="Here now" /> : undefined}
-      onPress={() => navigation.navigate("Room", { roomId: id, airport, epochDay })}
-    />
   );
 }

@@ -157,6 +157,18 @@ it("reports a message from a long press", async () => {
   expect(server.state.reportedIds).toEqual([MESSAGE.id]);
 });
 
+it("keeps the retry line when a message arrives after the history failed to load", async () => {
+  const { server } = await renderOnboardedApp({ failures: { "GET /rooms": "service_unavailable" } });
+  await openRoom();
+  await screen.findByText("Couldn't load messages");
+
+  await sendFirstMessage("Lobby at six");
+
+  await waitFor(() => expect(server.state.messages).toHaveLength(1));
+  await screen.findByText(/^You · \d/);
+  expect(await screen.findByText("Some messages may be missing.")).toBeOnTheScreen();
+});
+
 it("goes to Sign-in when the handshake is refused", async () => {
   await renderOnboardedApp({ failures: { handshake: "session_invalid" } });
 

@@ -44,8 +44,11 @@ function applySocketEvent(
     );
   }
 
-  if (query?.state.fetchStatus === "fetching") query.promise?.then(updateCache, updateCache);
+  const { status, fetchStatus } = query?.state ?? {};
   updateCache();
+  if (fetchStatus === "fetching") query?.promise?.then(updateCache, updateCache);
+  // Writing to the cache clears the query's error, although the messages that it failed to load are still missing.
+  else if (status === "error") void refetchMessages(queryClient, roomId);
 }
 
 export function addCachedMessage(queryClient: QueryClient, message: ChatMessage): void {

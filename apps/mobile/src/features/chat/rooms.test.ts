@@ -12,9 +12,10 @@ it("gives a layover one room for each local date", () => {
   ]);
 });
 
-it("starts with today's room during a layover", () => {
-  expect(listRooms([TOKYO_LAYOVER], "2027-02-28T20:00:00Z")[0]).toMatchObject({
-    id: "tokyo-hnd_20270301",
-    isCurrent: true,
-  });
+it("lists today's room first during a layover, and keeps yesterday's", () => {
+  expect(listRooms([TOKYO_LAYOVER], "2027-02-28T20:00:00Z").map(({ id }) => id)).toEqual([
+    "tokyo-hnd_20270301",
+    "tokyo-hnd_20270228",
+    "tokyo-hnd_20270302",
+  ]);
 });

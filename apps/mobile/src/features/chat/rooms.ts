@@ -14,7 +14,7 @@ export interface Room {
   isCurrent: boolean;
 }
 
-/** Returns one room for each local date of `layovers` from today on, in order. */
+/** Returns one room for each local date of `layovers`, in order but with the current one first. */
 export function listRooms(layovers: Layover[], now: Instant): Room[] {
   const roomsById = new Map<string, Room>();
 
@@ -23,11 +23,11 @@ export function listRooms(layovers: Layover[], now: Instant): Room[] {
     const today = getLocalEpochDay(now, timeZone);
     const lastDay = getLocalEpochDay(layover.endAt, timeZone);
 
-    for (let epochDay = Math.max(today, getLocalEpochDay(layover.startAt, timeZone)); epochDay <= lastDay; epochDay++) {
+    for (let epochDay = getLocalEpochDay(layover.startAt, timeZone); epochDay <= lastDay; epochDay++) {
       const id = `${cityId}_${formatInZone(epochDay * DAY_MS, "UTC", "yyyyLLdd")}`;
       const isCurrent = epochDay === today && isLayoverInProgress(layover, now);
       if (!roomsById.has(id)) roomsById.set(id, { id, airport: layover.airport, epochDay, isCurrent });
     }
   }
-  return [...roomsById.values()];
+  return [...roomsById.values()].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
 }

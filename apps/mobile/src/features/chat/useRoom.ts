@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 
 import type { RoomConnection } from "../../api/chatSocket";
 import { ApiError } from "../../api/client";
-import { ERROR_MESSAGES } from "../../api/ErrorBanner";
+import { ERROR_MESSAGES } from "../../api/errorMessages";
 import { showToast } from "../../design-system";
 import { useServices } from "../../platform/services";
 import { toIsoString } from "../../time/instant";

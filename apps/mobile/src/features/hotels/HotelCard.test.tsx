@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildTripEvents } from "../../../dev/buildTripEvents";
 import { DENVER_TRIP } from "../../../dev/sampleSchedules";
@@ -110,6 +110,19 @@ it("shares only the previewed fields", async () => {
       wifiName: "",
     },
   ]);
+});
+
+it("shares again without a field that the user has emptied", async () => {
+  const { server } = await renderHotelCard({ server: { hotels: [SHARED_HOTEL] } });
+  await saveHotelFields({ "Wi-Fi name": "typed by mistake" });
+  for (const label of ["Share with crew", "Share these details", "Agree and post"]) await pressButton(label);
+  await saveHotelFields({ "Wi-Fi name": "" });
+
+  for (const label of ["Share with crew", "Share these details"]) await pressButton(label);
+
+  await waitFor(() =>
+    expect(server.listRequestBodies("PUT /hotels")[1]).toMatchObject({ wifiName: "", deskHours: "24 hours" }),
+  );
 });
 
 it("reuses the note on the next stay at the hotel", async () => {

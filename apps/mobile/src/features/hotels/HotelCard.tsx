@@ -33,12 +33,14 @@ const HOURS_COLUMN_WIDTH = 92;
 export function HotelCard({ layover, now }: { layover: Layover; now: Instant }): ReactElement {
   const view = useHotelView(layover);
   const { hotel, sharedHotel, details } = view;
-  const [openSheet, setOpenSheet] = useState<"edit" | "share" | "report" | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<"edit" | "share" | "report" | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
   const city = getAirportCity(layover.airport);
-  const hasUnsharedDetails = DETAIL_FIELDS.some(
-    (field) => hotel?.note?.[field] && hotel.note[field] !== sharedHotel?.[field],
-  );
+  const hasUnsharedDetails =
+    DETAIL_FIELDS.some((field) => details[field]) &&
+    DETAIL_FIELDS.some(
+      (field) => (hotel?.note?.[field] || sharedHotel?.isOwn) && details[field] !== sharedHotel?.[field],
+    );
 
   return (
     <Card>
@@ -46,7 +48,7 @@ export function HotelCard({ layover, now }: { layover: Layover; now: Instant }):
         <>
           <CardHeader
             title={hotel.name}
-            action={{ label: "Edit", accessibilityLabel: "Edit hotel", onPress: () => setOpenSheet("edit") }}
+            action={{ label: "Edit", accessibilityLabel: "Edit hotel", onPress: () => setActiveSheet("edit") }}
           />
           <HotelFacts hotel={hotel} details={details} cityName={city.name} />
         </>
@@ -56,7 +58,7 @@ export function HotelCard({ layover, now }: { layover: Layover; now: Instant }):
           <Text color="textSecondary">
             Add where you're staying to see its hours, Wi-Fi and van instructions. It stays on this phone.
           </Text>
-          <Button label="Add your hotel" icon="bed" variant="secondary" onPress={() => setOpenSheet("edit")} />
+          <Button label="Add your hotel" icon="bed" variant="secondary" onPress={() => setActiveSheet("edit")} />
         </>
       )}
       {sharedHotel && (
@@ -66,20 +68,20 @@ export function HotelCard({ layover, now }: { layover: Layover; now: Instant }):
           action={
             sharedHotel.isOwn
               ? undefined
-              : { label: "Report", accessibilityLabel: "Report hotel details", onPress: () => setOpenSheet("report") }
+              : { label: "Report", accessibilityLabel: "Report hotel details", onPress: () => setActiveSheet("report") }
           }
         />
       )}
       {hotel && view.isError && <RetryLine text="Couldn't update crew's hotel details." onRetry={view.refetch} />}
       {hasUnsharedDetails && (
-        <Button label="Share with crew" icon="people" variant="secondary" onPress={() => setOpenSheet("share")} />
+        <Button label="Share with crew" icon="people" variant="secondary" onPress={() => setActiveSheet("share")} />
       )}
 
-      {openSheet === "edit" && <HotelSheet layover={layover} view={view} onClose={closeSheet} />}
-      {openSheet === "share" && hotel && (
-        <ShareHotelSheet city={city} name={hotel.name} details={details} onClose={closeSheet} />
+      {activeSheet === "edit" && <HotelSheet layover={layover} view={view} onClose={closeSheet} />}
+      {activeSheet === "share" && hotel && (
+        <ShareHotelSheet city={city} hotel={hotel} details={details} onClose={closeSheet} />
       )}
-      {openSheet === "report" && sharedHotel && (
+      {activeSheet === "report" && sharedHotel && (
         <ReportSheet targetType="hotel" targetId={sharedHotel.id} onClose={closeSheet} />
       )}
     </Card>

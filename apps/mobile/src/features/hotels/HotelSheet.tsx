@@ -11,7 +11,7 @@ import { mergeHotelDetails, normalizeHotelName } from "./hotelDetails";
 import { useHotelStore } from "./hotelStore";
 import { hotelFormSchema, saveHotel, type HotelFormValues } from "./saveHotel";
 import type { HotelView } from "./sharedHotels";
-import { useWifiPassword } from "./WifiRow";
+import { useWifiPassword } from "./useWifiPassword";
 
 const MAX_SUGGESTION_COUNT = 4;
 const VERBATIM_INPUT_PROPS = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;

@@ -6,18 +6,21 @@ import { Button, ListRow, RowGroup, Sheet, StatusLine, Text } from "../../design
 import type { City } from "../../geo/airports";
 import { useCommunityRules } from "../moderation/CommunityRules";
 import { DETAIL_FIELDS, DETAIL_LABELS, type HotelDetails } from "./hotelDetails";
+import { updateHotelNote, type LayoverHotel } from "./hotelStore";
 
 interface ShareHotelSheetProps {
   city: City;
-  name: string;
+  hotel: LayoverHotel;
   details: HotelDetails;
   onClose: () => void;
 }
 
-export function ShareHotelSheet({ city, name, details, onClose }: ShareHotelSheetProps): ReactElement {
+export function ShareHotelSheet({ city, hotel: { key, name }, details, onClose }: ShareHotelSheetProps): ReactElement {
   const { mutate, error, isPending } = useCityMutation({
     cityId: city.id,
     sendRequest: (api) => api.PUT("/hotels", { body: { city: city.id, name, ...details } }),
+    // Crew's details that filled the preview become part of the user's own entry.
+    updateStores: () => updateHotelNote(key, details),
     confirmation: "Shared with crew",
     onSuccess: onClose,
   });

@@ -1,18 +1,7 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
 import { copyText, IconButton, ListRow, Row } from "../../design-system";
-import { useServices } from "../../platform/services";
-
-/** Resolves to "" if `passwordKey` is null. The password is dropped from memory when no view uses it. */
-export function useWifiPassword(passwordKey: string | null): UseQueryResult<string> {
-  const { secureStorage } = useServices();
-  return useQuery({
-    queryKey: ["device", "wifiPassword", passwordKey],
-    queryFn: async () => (passwordKey && (await secureStorage.getItem(passwordKey))) ?? "",
-    gcTime: 0,
-  });
-}
+import { useWifiPassword } from "./useWifiPassword";
 
 export function WifiRow({ wifiName, passwordKey }: { wifiName: string; passwordKey: string | null }): ReactElement {
   const { data: password, isError } = useWifiPassword(passwordKey);

@@ -33,6 +33,12 @@ export const useHotelStore = createPersistedStore({
   initialState: { notesByHotelKey: {}, choicesByLayoverId: {} },
 });
 
+export function updateHotelNote(hotelKey: string, changes: Partial<HotelNote>): void {
+  const { notesByHotelKey } = useHotelStore.getState();
+  const note = notesByHotelKey[hotelKey];
+  if (note) useHotelStore.setState({ notesByHotelKey: { ...notesByHotelKey, [hotelKey]: { ...note, ...changes } } });
+}
+
 export interface LayoverHotel {
   key: string;
   name: string;

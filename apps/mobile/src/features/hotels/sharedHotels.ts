@@ -40,7 +40,12 @@ export function useHotelView(layover: Layover): HotelView {
     hotel,
     cityHotels,
     sharedHotel,
-    details: mergeHotelDetails(hotel?.note, { phone: hotel?.calendarPhone }, sharedHotel),
+    // The user's own shared copy must not refill a field that they have since emptied.
+    details: mergeHotelDetails(
+      hotel?.note,
+      { phone: hotel?.calendarPhone },
+      sharedHotel?.isOwn && hotel?.note ? undefined : sharedHotel,
+    ),
     isError,
     refetch,
   };

@@ -7,7 +7,7 @@ import { useNotificationStatus } from "./notificationStatus";
 /** Explains what keeps alarms, reminders and alerts from working, and leads to the fix. */
 export function NotificationAccessBanner(): ReactElement | null {
   const { notificationScheduler, alarmScheduler, systemSettings, syncSchedule } = useServices();
-  const { permission, hasExactAlarmAccess, hasAlarmError } = useNotificationStatus();
+  const { permission, isAlarmAllowed, hasAlarmError } = useNotificationStatus();
 
   if (permission === "undetermined") {
     const action = {
@@ -36,14 +36,14 @@ export function NotificationAccessBanner(): ReactElement | null {
       />
     );
   }
-  if (!hasExactAlarmAccess) {
-    const action = { label: "Allow alarms", onPress: () => void alarmScheduler.openExactAlarmSettings() };
+  if (!isAlarmAllowed) {
+    const action = { label: "Allow alarms", onPress: () => void alarmScheduler.openAlarmSettings() };
     return (
       <Banner
         tone="warning"
         icon="alarm"
         title="Alarms are off"
-        message="Android needs “Alarms & reminders” turned on to wake you on time."
+        message="A system setting keeps Nightstop from waking you on time."
         actions={[action]}
       />
     );

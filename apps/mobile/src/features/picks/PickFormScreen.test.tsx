@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildPick } from "../../../test/builders";
+import { setNow } from "../../../test/clock";
 import { enterText, findButtonByContent, openTab, pressButton } from "../../../test/interactions";
 import { renderOnboardedApp } from "../../../test/renderApp";
 
@@ -85,4 +87,19 @@ it("says when the position cannot be found", async () => {
   await pressButton(/Choose a location/);
 
   expect(await screen.findByText("Couldn't find your position. Search still works.")).toBeOnTheScreen();
+});
+
+it("starts a new draft once a pick whose response was lost is listed", async () => {
+  const { server, restartApp } = await renderForm({ failures: { "POST /picks": "service_unavailable" } });
+  await submitValidPick();
+  await screen.findByText("Couldn't post");
+  server.state.picks = server.listRequestBodies("POST /picks").map(buildPick);
+  setNow("2027-02-08T15:00:00Z");
+  await restartApp();
+  await openTab("Picks");
+  await screen.findByText("Second Rail Market");
+
+  await pressButton("Add place");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
 });

@@ -65,7 +65,7 @@ export function PickFormScreen({ route: { params }, navigation }: ScreenProps<"P
   const { mutate, error, isPending } = useCityMutation({
     cityId: city.id,
     sendRequest: savePick,
-    deleteDraft: resetForm,
+    updateStores: resetForm,
     confirmation: params.pick ? "Pick updated" : "Pick posted",
     onSuccess: (pick) =>
       params.pick

@@ -5,6 +5,7 @@ import { z } from "zod";
 import type { PickFormParams } from "../../navigation/routeParams";
 import { createPersistedStore } from "../../storage/persistedStore";
 import { PICK_CATEGORIES } from "./categories";
+import { useCityPicks } from "./picksQuery";
 
 const pickDraftSchema = z.object({
   /** Sent with every attempt, so that a retry never makes a second pick. */
@@ -40,13 +41,17 @@ export function usePickDraft(params: PickFormParams): {
   const key = params.pick?.id ?? params.cityId;
   const [initialDraft] = useState(() => createDraft(params));
   const storedDraft = usePickDraftStore((state) => state.draftsByKey[key]);
+  const { picks } = useCityPicks(params.cityId);
+  // A post can succeed without its response arriving. Reusing that draft's ID would overwrite the posted pick.
+  const isPosted = storedDraft?.id !== initialDraft.id && picks.some(({ id }) => id === storedDraft?.id);
+  const draft = storedDraft && !isPosted ? storedDraft : initialDraft;
 
   return {
-    draft: storedDraft ?? initialDraft,
-    isStored: storedDraft !== undefined,
+    draft,
+    isStored: draft === storedDraft,
     updateDraft: (changes) =>
       usePickDraftStore.setState(({ draftsByKey }) => ({
-        draftsByKey: { ...draftsByKey, [key]: { ...initialDraft, ...draftsByKey[key], ...changes } },
+        draftsByKey: { ...draftsByKey, [key]: { ...draft, ...changes } },
       })),
     deleteDraft: () =>
       usePickDraftStore.setState(({ draftsByKey }) => ({ draftsByKey: { ...draftsByKey, [key]: undefined } })),

@@ -44,6 +44,17 @@ describe("a store that fails to load", () => {
     expect(await screen.findByText("Feb 9 – 11")).toBeOnTheScreen();
   });
 
+  it("keeps Wi-Fi passwords when the profile is reset", async () => {
+    const { devStore } = await launchWithStoredValue("store.profile", "{");
+    devStore.setState({ secrets: { "wifi.a": "tulip 42" } });
+    await pressButton("Reset saved data");
+
+    await pressButton("Reset");
+
+    await screen.findByText("Your airline");
+    expect(devStore.getState().secrets).toEqual({ "wifi.a": "tulip 42" });
+  });
+
   it("is the only one that a reset deletes", async () => {
     const { listAlarmTimes } = await launchWithStoredValue("store.packing", "{");
     await pressButton("Reset saved data");

@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 import type { FallbackProps } from "react-error-boundary";
 
-import { ConfirmSheet, EmptyState, TextButton, useDisclosure } from "../../design-system";
+import { ConfirmSheet, EmptyState, SheetProvider, TextButton, useDisclosure } from "../../design-system";
 import { useServices } from "../../platform/services";
 import { deleteUnreadableStores } from "../../storage/persistedStore";
 
@@ -26,7 +25,7 @@ export function LoadErrorScreen(): ReactElement {
   }
 
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <EmptyState
         icon="file-tray"
         title="Couldn't open your saved data"
@@ -44,6 +43,6 @@ export function LoadErrorScreen(): ReactElement {
           onClose={resetSheet.close}
         />
       )}
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { openTab, pressButton } from "../../../test/interactions";
 import { renderOnboardedApp, resumeApp } from "../../../test/renderApp";
@@ -19,6 +19,12 @@ it.each(["Briefing", "Picks", "Chat", "Settings"])("replaces the %s tab without 
   await openTab(tabName);
 
   expect(screen.getAllByRole("heading")[0]).toHaveTextContent("Ready for every trip");
+});
+
+it("stops delay alerts without entitlement", async () => {
+  const { server } = await renderPaywall();
+
+  await waitFor(() => expect(server.listRequestBodies("DELETE /delaywatch")).toHaveLength(1));
 });
 
 it("unlocks the tabs when the trial starts", async () => {

@@ -7,7 +7,7 @@ import { useNow } from "../../time/useNow";
 import { AlarmCard } from "../alarms/AlarmCard";
 import { useAlarms } from "../alarms/alarmStore";
 import { indexAlarmTargets } from "../alarms/alarmTargets";
-import { RoomRow } from "../chat/RoomListScreen";
+import { RoomRow } from "../chat/RoomRow";
 import { listRooms } from "../chat/rooms";
 import { BreakfastNote } from "../hotels/BreakfastNote";
 import { HotelCard } from "../hotels/HotelCard";

@@ -19,13 +19,13 @@ import { useServices } from "../../platform/services";
 import type { Instant } from "../../time/instant";
 import { useCalendarStatus } from "../schedule/scheduleStore";
 
-interface CalendarProblem {
+interface CalendarErrorContent {
   title: string;
   message: string;
   action: Action;
 }
 
-function useCalendarProblem(): CalendarProblem | undefined {
+function useCalendarErrorContent(): CalendarErrorContent | undefined {
   const navigation = useNavigation();
   const { syncSchedule } = useServices();
   const openPicker = (): void => navigation.navigate("Calendar");
@@ -61,24 +61,24 @@ function useCalendarProblem(): CalendarProblem | undefined {
 }
 
 export function CalendarErrorBanner(): ReactElement | null {
-  const problem = useCalendarProblem();
-  if (!problem) return null;
+  const errorContent = useCalendarErrorContent();
+  if (!errorContent) return null;
   return (
     <Banner
       tone="warning"
-      title={problem.title}
-      message={`${problem.message} These trips may be out of date.`}
-      actions={[problem.action]}
+      title={errorContent.title}
+      message={`${errorContent.message} These trips may be out of date.`}
+      actions={[errorContent.action]}
     />
   );
 }
 
 export function NoTrips(): ReactElement {
   const navigation = useNavigation();
-  const problem = useCalendarProblem();
+  const errorContent = useCalendarErrorContent();
   const hasChecked = useCalendarStatus((status) => status.checkedAt !== null);
 
-  if (problem) return <EmptyState icon="calendar" {...problem} />;
+  if (errorContent) return <EmptyState icon="calendar" {...errorContent} />;
   if (!hasChecked) return <SkeletonCards label="Reading your calendar" />;
   return (
     <EmptyState

@@ -29,7 +29,7 @@ export function VanSheet({ cityId, hotelName, initialText, onClose }: VanSheetPr
   const { mutate, error, isPending } = useCityMutation({
     cityId,
     sendRequest: (api) => api.PUT("/vans", { body: { city: cityId, hotelName, airline, role, text } }),
-    deleteDraft: () => setText(undefined),
+    updateStores: () => setText(undefined),
     confirmation: "Van instructions posted",
     onSuccess: onClose,
   });

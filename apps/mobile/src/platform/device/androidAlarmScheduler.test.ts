@@ -60,7 +60,7 @@ it("creates its channel on the alarm audio stream", async () => {
 it("reports missing exact-alarm access", async () => {
   notifee.getNotificationSettings.mockResolvedValueOnce({ android: { alarm: AndroidNotificationSetting.DISABLED } });
 
-  expect(await androidAlarmScheduler.hasExactAlarmAccess()).toBe(false);
+  expect(await androidAlarmScheduler.isAlarmAllowed()).toBe(false);
 });
 
 it("lists an alarm that is ringing", async () => {
@@ -86,4 +86,18 @@ it("handles an action while the app is closed", async () => {
   });
 
   expect(handler).toHaveBeenCalledWith({ alarmId: "alarm-1", action: "dismiss" });
+});
+
+describe("with its channel blocked", () => {
+  beforeEach(() => void notifee.isChannelBlocked.mockResolvedValueOnce(true));
+
+  it("reports that alarms are not allowed", async () => {
+    expect(await androidAlarmScheduler.isAlarmAllowed()).toBe(false);
+  });
+
+  it("opens the channel's settings", async () => {
+    await androidAlarmScheduler.openAlarmSettings();
+
+    expect(notifee.openNotificationSettings).toHaveBeenCalledWith("wake-alarm");
+  });
 });

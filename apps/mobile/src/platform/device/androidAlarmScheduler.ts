@@ -28,11 +28,15 @@ async function createChannel(): Promise<void> {
 
 export const androidAlarmScheduler: AlarmScheduler = {
   cancel: (id) => notifee.cancelNotification(id),
-  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
-  async hasExactAlarmAccess() {
+  async openAlarmSettings() {
+    if (await notifee.isChannelBlocked(CHANNEL_ID)) await notifee.openNotificationSettings(CHANNEL_ID);
+    else await notifee.openAlarmPermissionSettings();
+  },
+
+  async isAlarmAllowed() {
     const { android } = await notifee.getNotificationSettings();
-    return android.alarm !== AndroidNotificationSetting.DISABLED;
+    return android.alarm !== AndroidNotificationSetting.DISABLED && !(await notifee.isChannelBlocked(CHANNEL_ID));
   },
 
   async listPending() {

@@ -43,8 +43,8 @@ function parseAlarmResponse({
 }
 
 export const iosAlarmScheduler: AlarmScheduler = {
-  hasExactAlarmAccess: async () => true,
-  openExactAlarmSettings: () => Linking.openSettings(),
+  isAlarmAllowed: async () => true,
+  openAlarmSettings: () => Linking.openSettings(),
 
   onResponse(handler) {
     subscribeToResponses(parseAlarmResponse, (response) => void handler(response));

@@ -47,3 +47,13 @@ it.each([
 
   expect(listener).toHaveBeenCalledWith("briefing");
 });
+
+it.each([
+  [{ status: "denied", granted: false, canAskAgain: true }, "undetermined"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "denied"],
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+])("reads the permission %j as %s", async (permission, expectedStatus) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(permission);
+
+  expect(await createNotificationScheduler().getPermission()).toBe(expectedStatus);
+});

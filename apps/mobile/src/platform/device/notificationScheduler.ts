@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { NotificationScheduler, ReminderRequest } from "../interfaces";
+import type { NotificationScheduler, PermissionStatus, ReminderRequest } from "../interfaces";
 import { getTriggerTimeMs, readStoredRequest } from "./notificationData";
 import { subscribeToResponses } from "./notificationResponses";
 
@@ -14,6 +14,15 @@ async function createChannel(): Promise<void> {
     name: "Reminders and delay alerts",
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** Android 13 and later report "denied" before the first prompt, and only `canAskAgain` tells the two apart. */
+function toPermissionStatus({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  return canAskAgain && !granted ? "undetermined" : status;
 }
 
 function parseLink({ notification: { request } }: Notifications.NotificationResponse): string | undefined {
@@ -35,14 +44,14 @@ export function createNotificationScheduler(): NotificationScheduler {
   });
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     onOpen: (listener) => subscribeToResponses(parseLink, listener),
 
     async requestPermission() {
       // Android shows the prompt only after a channel exists.
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
 
     async listPending() {
