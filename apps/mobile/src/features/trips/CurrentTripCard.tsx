@@ -47,9 +47,9 @@ export function CurrentTripCard({ phase, now }: { phase: TripPhase; now: Instant
           flightPosition={phase.type === "in_flight" ? phase : undefined}
         />
         <Column gap="md" style={styles.body}>
-          <Column>
+          <Column gap="xs">
             <Row gap="sm" justify="space-between">
-              <Text variant="overline" color="primary">
+              <Text variant="overline" color="primary" style={styles.label}>
                 {label}
               </Text>
               <Chip tone="primary" label={formatTripDates(trip)} />
@@ -133,6 +133,7 @@ function VanTimeButton({ label, target }: { label: string; target: AlarmTarget }
 }
 
 const styles = StyleSheet.create({
+  label: { flex: 1 },
   body: { paddingHorizontal: sizes.cardPadding, paddingVertical: spacing.md },
   action: { paddingHorizontal: sizes.cardPadding, paddingBottom: spacing.sm },
   button: { marginVertical: spacing.md },
