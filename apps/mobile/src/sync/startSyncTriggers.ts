@@ -28,14 +28,20 @@ function runOnChange<State>(
 
 /** Syncs now, and again whenever an input of the sync changes while the app is open. */
 export function startSyncTriggers({
+  hydrateState,
   syncSchedule,
   syncNotifications,
   networkMonitor,
   queryClient,
 }: Services): Unsubscribe {
+  /** A completed load starts a sync through the `loadState` trigger, so starting one here too would repeat it. */
+  function loadOrSync(): void {
+    void (areStoresLoaded() ? syncSchedule() : hydrateState());
+  }
+
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
     focusManager.setFocused(appState === "active");
-    if (appState === "active") void syncSchedule();
+    if (appState === "active") loadOrSync();
   });
 
   const unsubscribeFunctions = [
@@ -53,6 +59,6 @@ export function startSyncTriggers({
     subscribeToQueryData(queryClient, ({ queryKey }) => queryKey[1] === "weather" && runIfLoaded(syncNotifications)),
   ];
 
-  void syncSchedule();
+  loadOrSync();
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -5,7 +5,7 @@ import { renderOnboardedApp, resumeApp } from "../../test/renderApp";
 import { FIRE_AT, renderWithAlarm } from "../../test/renderWithAlarm";
 import { buildSampleTripEvents } from "../../test/sampleTrip";
 import { updateProfile } from "../features/profile/profileStore";
-import { useScheduleStore } from "../features/schedule/scheduleStore";
+import { useCalendarStatus, useScheduleStore } from "../features/schedule/scheduleStore";
 import { handleAlarmResponse, runBackgroundSync } from "./backgroundTasks";
 
 it("restores an alarm that the system has lost at launch", async () => {
@@ -15,6 +15,20 @@ it("restores an alarm that the system has lost at launch", async () => {
   await restartApp();
 
   await waitFor(() => expect(listAlarmTimes()).toEqual([FIRE_AT]));
+});
+
+it("reads the calendar once at launch", async () => {
+  // Each read stores a new `unparsedEvents` array.
+  const readResults = new Set();
+  const unsubscribe = useCalendarStatus.subscribe(
+    (status) => status.checkedAt && readResults.add(status.unparsedEvents),
+  );
+
+  await renderOnboardedApp();
+
+  await screen.findAllByText("20° / 20°");
+  unsubscribe();
+  expect(readResults.size).toBe(1);
 });
 
 it("leaves the schedule's state identical when the calendar is unchanged", async () => {
