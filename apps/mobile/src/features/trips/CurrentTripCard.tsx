@@ -72,12 +72,11 @@ export function CurrentTripCard({ phase, now }: { phase: TripPhase; now: Instant
 
 function PhaseAction({ phase, now }: { phase: TripPhase; now: Instant }): ReactElement {
   const navigation = useNavigation();
-  const { forecasts } = useLayoverForecasts(phase.trip.layovers, now);
 
   switch (phase.type) {
     case "upcoming":
     case "packing":
-      return <PackingSummaryRow tripId={phase.trip.id} forecasts={forecasts} />;
+      return <PackingAction trip={phase.trip} now={now} />;
     case "report":
     case "departure":
     case "in_flight":
@@ -115,6 +114,11 @@ function PhaseAction({ phase, now }: { phase: TripPhase; now: Instant }): ReactE
         />
       );
   }
+}
+
+function PackingAction({ trip, now }: { trip: Trip; now: Instant }): ReactElement {
+  const { forecasts } = useLayoverForecasts(trip.layovers, now);
+  return <PackingSummaryRow tripId={trip.id} forecasts={forecasts} />;
 }
 
 function getLastLayoverCityId({ layovers }: Trip): string | undefined {
