@@ -5,7 +5,7 @@ import { getAirportPlaceId, listPlaceRecords, type Place, type PlaceRecord } fro
 
 export type { Place };
 
-const SEARCH_RADIUS_KM = 150;
+export const SEARCH_RADIUS_KM = 150;
 /** Tried in order until one holds enough places, so that a dense city parses few grid cells. */
 const NEARBY_RADII_KM = [15, 50, SEARCH_RADIUS_KM];
 /** Added to every population, so that distance decides between small places and those of unknown size. */

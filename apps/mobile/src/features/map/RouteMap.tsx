@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from "react";
 
+import { listRouteCodes } from "../../geo/listRouteCodes";
 import { buildRoute, fitRouteCamera, ROUTE_ZOOM_RANGE, type RouteLeg } from "./buildRoute";
 import type { FlightPosition } from "./flightProgress";
 import { CONTROLS_WIDTH } from "./MapControls";
@@ -18,11 +19,10 @@ interface RouteMapProps {
 }
 
 function describeRoute(legs: RouteLeg[], flightPosition?: FlightPosition): string {
-  const codes = legs.flatMap(({ from, to }) => [from, to]).filter((code, index, all) => code !== all[index - 1]);
   const currentLeg = flightPosition && legs[flightPosition.legIndex];
   const sentences = [
     "Route map",
-    codes.join(" to "),
+    listRouteCodes(legs).join(" to "),
     currentLeg && `Now between ${currentLeg.from} and ${currentLeg.to}`,
   ];
   return sentences.filter(Boolean).join(". ");

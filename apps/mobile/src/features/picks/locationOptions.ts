@@ -1,13 +1,12 @@
 import { normalizeText } from "../../format/text";
 import type { City } from "../../geo/airports";
 import { getDistanceKm, type Coordinates } from "../../geo/distance";
-import { listNearbyPlaces, searchPlaces, type Place } from "../../geo/places";
+import { listNearbyPlaces, SEARCH_RADIUS_KM, searchPlaces, type Place } from "../../geo/places";
 import type { SharedPick } from "./picksQuery";
 
 const MAX_OPTION_COUNT = 20;
 /** Many picks share one area, and would otherwise fill the list. */
 const MAX_NEARBY_PICK_COUNT = 8;
-const CITY_RADIUS_KM = 150;
 
 const KIND_LABELS: Record<Place["kind"], string> = { neighborhood: "Neighborhood", town: "Area", airport: "Airport" };
 
@@ -41,7 +40,7 @@ export function searchLocations(query: string, city: City, picks: SharedPick[]):
  * so that a pick is never located where its author happens to be.
  */
 export function listLocationsByDistance(position: Coordinates, city: City, picks: SharedPick[]): LocationOption[] {
-  const origin = getDistanceKm(position, city) <= CITY_RADIUS_KM ? position : city;
+  const origin = getDistanceKm(position, city) <= SEARCH_RADIUS_KM ? position : city;
 
   function listNearest(options: LocationOption[], maxCount: number): LocationOption[] {
     return options

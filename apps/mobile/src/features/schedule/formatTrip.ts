@@ -1,6 +1,7 @@
 import { formatDate } from "../../format/dates";
 import { formatCount, joinParts } from "../../format/text";
 import { getAirport } from "../../geo/airports";
+import { listRouteCodes } from "../../geo/listRouteCodes";
 import { DAY_MS } from "../../time/instant";
 import { getLocalEpochDay } from "../../time/wallClock";
 import { getLastLeg, getReportTime } from "./duties";
@@ -33,8 +34,7 @@ export function formatTripLength(trip: Trip): string {
 
 /** "ATL · ORD · DEN" */
 export function formatTripRoute(trip: Trip): string {
-  const codes = trip.legs.flatMap((leg) => [leg.from, leg.to]);
-  return joinParts(...codes.filter((code, index) => code !== codes[index - 1]));
+  return joinParts(...listRouteCodes(trip.legs));
 }
 
 /** Returns "+1" or "−1" if the leg arrives on another local date than it departs, otherwise "". */
